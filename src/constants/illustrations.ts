@@ -18,7 +18,17 @@ import type { Category, Subject } from '../domain/entry';
 import { createMatchKey, normalizeName } from '../domain/matchKey';
 import { STARTER_ILLUSTRATIONS } from './starterIllustrations';
 
-export const CATEGORY_ILLUSTRATIONS: Record<Category, number> = { food, film, game, music, brand, object, place, moment, other };
+export const CATEGORY_ILLUSTRATIONS: Record<Category, number> = {
+  food,
+  film,
+  game,
+  music,
+  brand,
+  object,
+  place,
+  moment,
+  other,
+};
 
 export const STATE_ILLUSTRATIONS = { empty, success, confirmation, error, incomingFile, noResults };
 

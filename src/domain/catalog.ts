@@ -22,7 +22,9 @@ export function upsertEntries(catalog: Catalog, entries: readonly Entry[]): Cata
     const index = indexById.get(entry.id) ?? items.length;
     const previous = items[index];
     isIndexValid &&=
-      previous !== undefined && previous.nameEn === entry.nameEn && previous.nameZh === entry.nameZh;
+      previous !== undefined &&
+      previous.nameEn === entry.nameEn &&
+      previous.nameZh === entry.nameZh;
     items[index] = entry;
   }
   return isIndexValid ? { items, nameIndex: catalog.nameIndex } : createCatalog(items);

@@ -1,5 +1,6 @@
 import type { Catalog } from './catalog';
-import type { Entry, Subject } from './entry';
+import type { CatalogChange, EntryPatch } from './catalogChange';
+import { getBatchTimestamp, type Entry, type Rating, type Subject } from './entry';
 import { createMatchKey, findBestMatch, getMatchRank } from './matchKey';
 import { findItemsByMatchKey } from './nameIndex';
 
@@ -31,4 +32,41 @@ export function assignExistingEntries(
     });
   }
   return assignments;
+}
+
+export interface MergeItem extends Subject {
+  verdict: Rating;
+}
+
+/** An existing entry keeps its names, category, privacy and photo; it gains a missing photo. */
+export function createMergeChange(
+  items: readonly MergeItem[],
+  existingEntries: readonly (Entry | undefined)[],
+  timestamp: string,
+  createId: () => string,
+): CatalogChange {
+  const additions: Entry[] = [];
+  const patches: EntryPatch[] = [];
+  items.forEach(({ nameZh, nameEn, category, photoPath, verdict }, index) => {
+    const entry = existingEntries[index];
+    if (entry) {
+      const fields = { verdict, photoPath: entry.photoPath ?? photoPath };
+      patches.push({ id: entry.id, fields, updatedAt: timestamp });
+      return;
+    }
+    const createdAt = getBatchTimestamp(timestamp, index);
+    additions.push({
+      id: createId(),
+      nameZh,
+      nameEn,
+      category,
+      photoPath,
+      verdict,
+      isPrivate: false,
+      source: 'friendImport',
+      createdAt,
+      updatedAt: createdAt,
+    });
+  });
+  return { additions, patches };
 }

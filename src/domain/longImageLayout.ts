@@ -90,7 +90,8 @@ export function computeImageLayout(content: ImageContent): ImageLayout {
         slices.push(slice);
         continue;
       }
-      if (slice.blocks.at(-1)?.type !== 'header') appendBlock(slice, { type: 'gap' }, GAP_HEIGHT_PX);
+      if (slice.blocks.at(-1)?.type !== 'header')
+        appendBlock(slice, { type: 'gap' }, GAP_HEIGHT_PX);
       appendBlock(slice, { type: 'sectionStart', section }, SECTION_START_HEIGHT_PX);
       const endIndex = Math.min(section.cells.length, cellIndex + rowCapacity * grid.columnCount);
       for (; cellIndex < endIndex; cellIndex += grid.columnCount) {
