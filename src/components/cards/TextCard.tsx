@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+
+import type { IconName } from '../../constants/labels';
+import { AppText } from '../theme/AppText';
+import { Icon } from '../theme/Icon';
+import { Card } from './Card';
+
+export interface TextCardProps {
+  icon: IconName;
+  title: string;
+  body: string;
+}
+
+export function TextCard({ icon, title, body }: TextCardProps) {
+  return (
+    <Card className="gap-1.5 p-4">
+      <View className="flex-row items-center gap-2.5">
+        <Icon name={icon} color="likeText" />
+        <AppText isBold role="heading" size="subheading" className="flex-1">
+          {title}
+        </AppText>
+      </View>
+      <AppText color="textMuted">{body}</AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,14 @@
+import { AppText } from '../theme/AppText';
+import { useTheme } from '../theme/useTheme';
+import { Ring } from './Ring';
+
+export function ScoreRing({ score, isLarge = false }: { score: number; isLarge?: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <Ring percentage={score} size={isLarge ? 144 : 58} colors={colors} isAnimated={isLarge}>
+      <AppText isBold allowFontScaling={false} size={isLarge ? 'display' : 'caption'}>
+        {`${score}%`}
+      </AppText>
+    </Ring>
+  );
+}

@@ -1,0 +1,41 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { STATE_ILLUSTRATIONS, type StateIllustration } from '../../constants/illustrations';
+import { AppText } from '../theme/AppText';
+import { Illustration } from '../theme/Illustration';
+
+interface StateMessageProps {
+  illustration: StateIllustration;
+  title: string;
+  message: string;
+  /** A smaller illustration, for use below other content. */
+  isSmall?: boolean;
+}
+
+/** An empty, finished or error state. The children are the next actions. */
+export function StateMessage({
+  illustration,
+  title,
+  message,
+  isSmall = false,
+  children,
+}: PropsWithChildren<StateMessageProps>) {
+  const circleClass = isSmall ? 'h-24 w-24' : 'h-36 w-36';
+  return (
+    <View className="grow items-center justify-center gap-2 py-4">
+      <View
+        className={`mb-2 items-center justify-center rounded-full bg-surface-raised ${circleClass}`}
+      >
+        <Illustration source={STATE_ILLUSTRATIONS[illustration]} size="68%" />
+      </View>
+      <AppText isBold role="heading" size="heading" className="max-w-full text-center">
+        {title}
+      </AppText>
+      <AppText color="textMuted" className="w-full max-w-dialog text-center">
+        {message}
+      </AppText>
+      <View className="mt-3 min-w-56 max-w-full gap-1">{children}</View>
+    </View>
+  );
+}
