@@ -12,7 +12,7 @@ import { createOptimisticCommit } from './optimisticState';
 import type { StoreDependencies } from './storeDependencies';
 
 export interface SavedChange {
-  undo(): Promise<unknown>;
+  undo(): Promise<SavedChange | null>;
 }
 
 /** Each action resolves to null when its write failed and the change was rolled back. */

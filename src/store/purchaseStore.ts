@@ -8,7 +8,7 @@ import {
 import type { PaymentConfirmation, Services } from '../services/types';
 import { ignoreFailure } from '../utils/ignoreFailure';
 
-const PURCHASE_KEY = 'purchase';
+export const PURCHASE_KEY = 'purchase';
 
 export interface PurchaseState {
   /** The record in secure storage. Export is unlocked exactly when it exists. */

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { useAppContext, useCatalogSelector } from '../../context/AppContext';
+import {
+  cleanNames,
+  validateNames,
+  type Category,
+  type Entry,
+  type EntryFormValues,
+} from '../../domain/entry';
+import { createMatchKey } from '../../domain/matchKey';
+import { findItemById, findItemsByMatchKey } from '../../domain/nameIndex';
+
+function createFormValues(entry: Entry | undefined, defaultCategory: Category): EntryFormValues {
+  return {
+    nameZh: entry?.nameZh ?? '',
+    nameEn: entry?.nameEn ?? '',
+    category: entry?.category ?? defaultCategory,
+    verdict: entry?.verdict ?? 'unrated',
+    isPrivate: entry?.isPrivate ?? false,
+    photoPath: entry?.photoPath,
+  };
+}
+
+/** The values and the validation of the form for `entryId`, which need not exist yet. */
+export function useEntryForm(entryId: string, defaultCategory: Category) {
+  const { entryDraftStore } = useAppContext();
+  const { catalog, saveEntry } = useCatalogSelector((state) => state);
+  const [initial] = useState(() => {
+    const entry = findItemById(catalog, entryId);
+    const { draft } = entryDraftStore.getState();
+    return {
+      isEditing: entry !== undefined,
+      values: createFormValues(entry, defaultCategory),
+      draftValues: draft?.entryId === entryId ? draft.values : undefined,
+    };
+  });
+  const [values, setValues] = useState(initial.draftValues ?? initial.values);
+  const [submitCount, setSubmitCount] = useState(0);
+
+  const names = cleanNames(values);
+  const nameErrors = validateNames(names);
+  const fieldNames = Object.keys(initial.values) as (keyof EntryFormValues)[];
+
+  /** Resolves to whether the entry was valid and its write succeeded. */
+  async function submitForm(): Promise<boolean> {
+    setSubmitCount((count) => count + 1);
+    if (nameErrors) return false;
+    return (await saveEntry(entryId, { ...values, ...names })) !== null;
+  }
+
+  return {
+    values,
+    names,
+    isEditing: initial.isEditing,
+    isRecoveredDraft: initial.draftValues !== undefined,
+    hasChanges: fieldNames.some((name) => values[name] !== initial.values[name]),
+    submitCount,
+    nameErrors: submitCount > 0 ? nameErrors : null,
+    duplicateEntry: findItemsByMatchKey(catalog, createMatchKey(names)).find(
+      (entry) => entry.id !== entryId,
+    ),
+    updateValues: (fields: Partial<EntryFormValues>) =>
+      setValues((previous) => ({ ...previous, ...fields })),
+    submitForm,
+  };
+}
