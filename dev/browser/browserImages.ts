@@ -1,0 +1,41 @@
+import { domToBlob } from 'modern-screenshot';
+
+import { computePhotoGeometry } from '../../src/domain/photoGeometry';
+import type { ImageProcessor, ViewCapture } from '../../src/services/types';
+import { createBlobUri, getBlob } from './blobFiles';
+
+async function decodeImage(uri: string): Promise<ImageBitmap | null> {
+  try {
+    return await createImageBitmap(getBlob(uri));
+  } catch {
+    return null;
+  }
+}
+
+export const imageProcessor: ImageProcessor = {
+  async convertToJpeg(uri, options) {
+    const bitmap = await decodeImage(uri);
+    if (!bitmap) return null;
+    const { crop, output } = computePhotoGeometry(bitmap, options);
+    const canvas = new OffscreenCanvas(output.width, output.height);
+    const sourceRegion = [crop.originX, crop.originY, crop.width, crop.height] as const;
+    canvas.getContext('2d')!.drawImage(bitmap, ...sourceRegion, 0, 0, output.width, output.height);
+    bitmap.close();
+    return createBlobUri(
+      await canvas.convertToBlob({ type: 'image/jpeg', quality: options.quality }),
+    );
+  },
+};
+
+// react-native-view-shot distorts its web output.
+export const viewCapture: ViewCapture = {
+  async captureView(view) {
+    const element = view as unknown as HTMLElement;
+    const blob = await domToBlob(element, {
+      type: 'image/jpeg',
+      quality: 0.92,
+      scale: window.devicePixelRatio,
+    });
+    return createBlobUri(new File([blob], 'Tastecat.jpg', { type: blob.type }));
+  },
+};
