@@ -7,5 +7,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { bundler: 'metro', output: 'single', favicon: '../src/assets/logo.png' },
+  web: { bundler: 'metro', output: 'single' },
 };

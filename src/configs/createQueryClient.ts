@@ -7,7 +7,7 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: { ...sharedOptions, gcTime: Infinity, refetchOnWindowFocus: false },
-      mutations: { ...sharedOptions, gcTime: 0 },
+      mutations: sharedOptions,
     },
   });
 }

@@ -31,6 +31,7 @@ export const lightColors = {
   tabBarInactive: '#9CA3AF',
   tabBarText: '#FBFFF0',
   tabBarDanger: '#FF9C96',
+  toastBackground: '#1C2013',
   centerButtonFill: '#2E8862',
   centerButtonRing: '#95D7BB',
 };
@@ -60,6 +61,7 @@ export const darkColors: Palette = {
   unratedFill: '#3A3115',
   switchTrack: '#6A776A',
   tabBarBackground: '#070A06',
+  toastBackground: '#313F32',
 };
 
 export const CATEGORY_TINTS: Record<Category, string> = {

@@ -51,7 +51,7 @@ export function describeOmissions(skippedItemCount: number, droppedPhotoCount: n
       skippedItemCount > 0 &&
         `${formatCount(skippedItemCount, 'item')} left out: no valid name, or no Like or Dislike.`,
       droppedPhotoCount > 0 &&
-        `${formatCount(droppedPhotoCount, 'photo')} dropped: unreadable or over 2 MB.`,
+        `${formatCount(droppedPhotoCount, 'photo')} dropped: unreadable or over 2\u00a0MB.`,
     ],
     '\n',
   );

@@ -8,9 +8,14 @@ export interface ToastActions {
   onUndo?: () => void;
 }
 
+let lastToastType: 'success' | 'error' | undefined;
+
 function presentToast(type: 'success' | 'error', message: string, props: ToastActions): void {
   const visibilityTime = type === 'error' || props.onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type, text1: message, props, visibilityTime });
+  // A failure leaves the owner on the same screen, so it must not cover the buttons at the bottom.
+  const position = type === 'error' ? 'top' : 'bottom';
+  lastToastType = type;
+  Toast.show({ type, text1: message, props, visibilityTime, position });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -24,6 +29,11 @@ export function notifyFailure(message: string): void {
 
 export function notifyWriteFailure(): void {
   notifyFailure("That change wasn't saved. Check your free space and try again.");
+}
+
+/** Call when new controls appear where a success toast is. A failure stays until it times out. */
+export function dismissSuccessNotification(): void {
+  if (lastToastType === 'success') Toast.hide();
 }
 
 export function dismissNotification(): void {

@@ -48,7 +48,7 @@ export function MenuRow({ icon, label, onPress, isDestructive, isBusy }: MenuRow
 
 export function ValueRow({ icon, label, value }: { icon: IconName; label: string; value: string }) {
   return (
-    <View accessible className={`${ROW_CLASS} flex-wrap`}>
+    <View accessible className={`${ROW_CLASS} flex-wrap content-center`}>
       <Icon name={icon} size={22} color="likeText" />
       <AppText className="grow">{label}</AppText>
       <AppText isBold color="textMuted">

@@ -9,27 +9,15 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { RAISED_SHADOW } from '../../constants/colors';
-import { CATEGORY_LABELS } from '../../constants/labels';
-import {
-  getPrimaryName,
-  getSecondaryName,
-  type Opinion,
-  type Rating,
-  type Subject,
-} from '../../domain/entry';
-import { describeSubject } from '../../utils/format';
-import { Badge } from '../indicators/Badge';
+import { getPrimaryName, type Opinion, type Rating, type Subject } from '../../domain/entry';
 import { AppText } from '../theme/AppText';
-import { Card } from './Card';
-import { SubjectPicture } from './SubjectPicture';
+import { RatingCardFace } from './RatingCardFace';
 
 export const CARD_EXIT_DURATION_MS = 260;
 const SWIPE_DISTANCE = 100;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.1;
 const WAITING_TILT_DEGREES = -3;
-const LONG_NAME_LENGTH = 22;
 
 function Stamp({ opinion, offsetX }: { opinion: Opinion; offsetX: SharedValue<number> }) {
   const isLike = opinion === 'like';
@@ -96,56 +84,13 @@ export function RatingCard({ subject, photoUri, phase, isSwipeEnabled, onSwipe }
     ],
   }));
 
-  const primaryName = getPrimaryName(subject);
-  const secondaryName = getSecondaryName(subject);
-  const hasLongName = Math.max(primaryName.length, secondaryName?.length ?? 0) > LONG_NAME_LENGTH;
-
   return (
     <GestureDetector gesture={pan}>
       <Animated.View
         aria-hidden={phase !== 'active'}
         style={[StyleSheet.absoluteFill, motionStyle]}
       >
-        <Card
-          isSummary
-          accessible
-          role="group"
-          aria-label={describeSubject(subject)}
-          style={RAISED_SHADOW}
-          className="flex-1 select-none overflow-hidden p-3.5"
-        >
-          <SubjectPicture
-            isLarge
-            subject={subject}
-            photoUri={photoUri}
-            className="pointer-events-none flex-1 rounded-card"
-          />
-          <View className="items-center gap-0.5 pt-3">
-            <AppText
-              isBold
-              isCompact
-              size={hasLongName ? 'subheading' : 'title'}
-              numberOfLines={4}
-              className="max-w-full text-center"
-            >
-              {primaryName}
-            </AppText>
-            {secondaryName && (
-              <AppText
-                isCompact
-                size={hasLongName ? 'body' : 'heading'}
-                color="textMuted"
-                numberOfLines={3}
-                className="max-w-full text-center"
-              >
-                {secondaryName}
-              </AppText>
-            )}
-            <View className="pb-1 pt-2">
-              <Badge label={CATEGORY_LABELS[subject.category]} />
-            </View>
-          </View>
-        </Card>
+        <RatingCardFace subject={subject} photoUri={photoUri} />
         <Stamp opinion="like" offsetX={offsetX} />
         <Stamp opinion="dislike" offsetX={offsetX} />
       </Animated.View>

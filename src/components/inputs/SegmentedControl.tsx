@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
-            className={`min-h-touch flex-1 items-center justify-center rounded-summary px-1 py-1 ${isSelected ? 'bg-primary' : 'bg-transparent'}`}
+            className={`min-h-touch shrink grow items-center justify-center rounded-summary px-1 py-1 ${isSelected ? 'bg-primary' : 'bg-transparent'}`}
           >
             {segment.detail && (
               <AppText isBold isCompact color={color}>

@@ -18,22 +18,24 @@ export function TextField({ errorMessage, ...props }: TextFieldProps) {
     if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
   }, [errorMessage]);
 
+  // Above the field, where the keyboard cannot cover it.
+  const errorNote = errorMessage && (
+    <View className="shrink flex-row items-center gap-1">
+      <Icon name="alert-circle" size={16} color="dislikeText" />
+      <AppText isBold size="caption" color="dislikeText" className="shrink">
+        {errorMessage}
+      </AppText>
+    </View>
+  );
+
   return (
-    <Section label={props.label}>
+    <Section label={props.label} note={errorNote}>
       <BaseInput
         {...props}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         className={`min-h-12 rounded-input border-card bg-surface-raised px-3.5 py-2 ${errorMessage ? 'border-danger' : borderClass}`}
       />
-      {errorMessage && (
-        <View className="flex-row items-center gap-1.5 px-0.5">
-          <Icon name="alert-circle" size={16} color="dislikeText" />
-          <AppText isBold size="caption" color="dislikeText" className="flex-1">
-            {errorMessage}
-          </AppText>
-        </View>
-      )}
     </Section>
   );
 }

@@ -21,12 +21,10 @@ export function Notice({ icon, message, isWarning, children }: PropsWithChildren
       className={`flex-row items-center gap-3 rounded-input border px-3.5 py-2.5 ${toneClass}`}
     >
       <Icon name={icon} size={18} color={color} />
-      <View className="flex-1 items-start">
-        <AppText size="caption" color={color} className="max-w-full">
-          {message}
-        </AppText>
-        {children}
-      </View>
+      <AppText size="caption" color={color} className="flex-1">
+        {message}
+      </AppText>
+      {children && <View className="-my-2.5 max-w-[40%]">{children}</View>}
     </View>
   );
 }

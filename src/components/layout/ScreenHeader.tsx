@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HEADER_HEIGHT } from '../../constants/layout';
 import { RoundButton } from '../buttons/RoundButton';
-import { AppText } from '../theme/AppText';
+import { AppText, CompactTextContext } from '../theme/AppText';
+import { useIsSmallScreen } from '../theme/useIsSmallScreen';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -20,8 +22,12 @@ export function ScreenHeader({
   children,
 }: PropsWithChildren<ScreenHeaderProps>) {
   const isTabHeader = !onBack && !onClose && !leading;
+  const stackTitleSize = useIsSmallScreen() ? 'subheading' : 'heading';
   return (
-    <View className="min-h-16 flex-row items-center gap-2.5 px-gutter py-2">
+    <View
+      className="flex-row items-center gap-2.5 px-gutter py-2"
+      style={{ minHeight: HEADER_HEIGHT }}
+    >
       {onBack && <RoundButton label="Back" icon="chevron-back" onPress={onBack} />}
       {onClose && <RoundButton label="Close" icon="close" onPress={onClose} />}
       {leading}
@@ -31,14 +37,16 @@ export function ScreenHeader({
             isBold
             isCompact
             role="heading"
-            size={isTabHeader ? 'title' : 'heading'}
+            size={isTabHeader ? 'title' : stackTitleSize}
             numberOfLines={1}
           >
             {title}
           </AppText>
         )}
       </View>
-      <View className="shrink flex-row items-center gap-2.5">{children}</View>
+      <View className="shrink flex-row items-center gap-2.5">
+        <CompactTextContext value>{children}</CompactTextContext>
+      </View>
     </View>
   );
 }

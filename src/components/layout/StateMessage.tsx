@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { STATE_ILLUSTRATIONS, type StateIllustration } from '../../constants/illustrations';
 import { AppText } from '../theme/AppText';
 import { Illustration } from '../theme/Illustration';
+import { useIsSmallScreen } from '../theme/useIsSmallScreen';
 
 interface StateMessageProps {
   illustration: StateIllustration;
@@ -11,6 +12,21 @@ interface StateMessageProps {
   message: string;
   /** A smaller illustration, for use below other content. */
   isSmall?: boolean;
+}
+
+export function StateEmblem({
+  illustration,
+  isSmall,
+}: Pick<StateMessageProps, 'illustration' | 'isSmall'>) {
+  const isSmallScreen = useIsSmallScreen();
+  const sizeClass = isSmallScreen ? 'h-16 w-16' : isSmall ? 'h-24 w-24' : 'h-36 w-36';
+  return (
+    <View
+      className={`mb-2 items-center justify-center rounded-full bg-surface-raised ${sizeClass}`}
+    >
+      <Illustration source={STATE_ILLUSTRATIONS[illustration]} size="68%" />
+    </View>
+  );
 }
 
 /** An empty, finished or error state. The children are the next actions. */
@@ -21,18 +37,13 @@ export function StateMessage({
   isSmall = false,
   children,
 }: PropsWithChildren<StateMessageProps>) {
-  const circleClass = isSmall ? 'h-24 w-24' : 'h-36 w-36';
   return (
-    <View className="grow items-center justify-center gap-2 py-4">
-      <View
-        className={`mb-2 items-center justify-center rounded-full bg-surface-raised ${circleClass}`}
-      >
-        <Illustration source={STATE_ILLUSTRATIONS[illustration]} size="68%" />
-      </View>
+    <View className="grow items-center justify-center gap-2 py-3">
+      <StateEmblem illustration={illustration} isSmall={isSmall} />
       <AppText isBold role="heading" size="heading" className="max-w-full text-center">
         {title}
       </AppText>
-      <AppText color="textMuted" className="w-full max-w-dialog text-center">
+      <AppText color="textMuted" className="w-full max-w-80 text-center">
         {message}
       </AppText>
       <View className="mt-3 min-w-56 max-w-full gap-1">{children}</View>

@@ -9,6 +9,7 @@ import { CARD_EDGE_CLASS } from '../cards/Card';
 import { SubjectPicture } from '../cards/SubjectPicture';
 import { AppText } from '../theme/AppText';
 import { Icon } from '../theme/Icon';
+import { useIsSmallScreen } from '../theme/useIsSmallScreen';
 
 function Checkbox({ isChecked }: { isChecked: boolean }) {
   const stateClass = isChecked ? 'border-primary bg-primary' : 'border-switch-track bg-transparent';
@@ -42,6 +43,7 @@ export function SubjectRow({
   onLongPress,
   children,
 }: PropsWithChildren<SubjectRowProps>) {
+  const isSmallScreen = useIsSmallScreen();
   const stateClass = isSelected ? 'border-accent bg-surface-raised' : 'border-border bg-surface';
   return (
     <View className="pb-2">
@@ -51,10 +53,14 @@ export function SubjectRow({
         aria-checked={isSelected}
         onPress={onPress}
         onLongPress={onLongPress}
-        className={`flex-row items-center gap-2.5 rounded-card py-2 pl-2.5 pr-3 ${CARD_EDGE_CLASS} ${stateClass}`}
+        className={`flex-row items-center rounded-card py-2 ${isSmallScreen ? 'gap-1.5 px-2' : 'gap-2.5 pl-2.5 pr-3'} ${CARD_EDGE_CLASS} ${stateClass}`}
       >
         {isSelected !== undefined && <Checkbox isChecked={isSelected} />}
-        <SubjectPicture subject={subject} photoUri={photoUri} className="h-14 w-14 rounded-input" />
+        <SubjectPicture
+          subject={subject}
+          photoUri={photoUri}
+          className={`rounded-input ${isSmallScreen ? 'h-touch w-touch' : 'h-14 w-14'}`}
+        />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-1.5">
             <AppText isBold numberOfLines={1} className="shrink">

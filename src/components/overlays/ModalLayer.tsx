@@ -1,12 +1,20 @@
-import { useLayoutEffect, type PropsWithChildren } from 'react';
+import { useEffect, useLayoutEffect, type PropsWithChildren } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { dismissSuccessNotification } from '../../utils/notifications';
 import { OverlayPortal } from './OverlayHost';
 import { useAndroidBack } from './useAndroidBack';
 
-const FILL_STYLE = { flex: 1 };
+const FADE_DURATION_MS = 160;
+
+function FadeInView({ children }: PropsWithChildren) {
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity]);
+  const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return <Animated.View style={[{ flex: 1 }, style]}>{children}</Animated.View>;
+}
 
 interface ModalLayerProps {
   label: string;
@@ -24,11 +32,14 @@ export function ModalLayer({
 }: PropsWithChildren<ModalLayerProps>) {
   const insets = useSafeAreaInsets();
   useAndroidBack(onDismiss);
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    dismissSuccessNotification();
+  }, []);
 
   return (
     <OverlayPortal>
-      <Animated.View entering={FadeIn.duration(140)} style={FILL_STYLE}>
+      <FadeInView>
         <View
           role="dialog"
           aria-modal
@@ -50,7 +61,7 @@ export function ModalLayer({
             {children}
           </KeyboardAvoidingView>
         </View>
-      </Animated.View>
+      </FadeInView>
     </OverlayPortal>
   );
 }

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { RAISED_SHADOW } from '../../constants/colors';
-import { CENTER_BUTTON_RISE, TAB_BAR_HEIGHT } from '../../constants/layout';
+import { CENTER_BUTTON_RISE, HEADER_HEIGHT, TAB_BAR_HEIGHT } from '../../constants/layout';
 import { dismissNotification, type ToastActions } from '../../utils/notifications';
 import { TextButton } from '../buttons/TextButton';
 import { AppText } from '../theme/AppText';
@@ -18,19 +18,22 @@ function renderToast({ type, text1, isVisible, props }: ToastConfigParams<ToastA
     <View className="w-full max-w-content px-gutter">
       <View
         style={RAISED_SHADOW}
-        className={`min-h-[54px] flex-row items-center gap-3 rounded-card border-card bg-surface-raised px-4 ${isError ? 'border-dislike-accent' : 'border-accent'}`}
+        className={`min-h-[54px] flex-row items-center gap-3 rounded-card border-card bg-toast-background px-4 ${isError ? 'border-dislike-accent' : 'border-accent'}`}
       >
         <Icon
           name={isError ? 'alert-circle' : 'checkmark-circle'}
           size={22}
-          color={isError ? 'dislikeText' : 'likeText'}
+          color={isError ? 'tabBarDanger' : 'tabBarActive'}
         />
         <View className="flex-1 py-2.5">
-          <AppText numberOfLines={isError ? undefined : 2}>{text1}</AppText>
+          <AppText color="tabBarText" numberOfLines={isError ? undefined : 2}>
+            {text1}
+          </AppText>
         </View>
         {onUndo && (
           <TextButton
             label="Undo"
+            color="tabBarActive"
             onPress={() => {
               dismissNotification();
               onUndo();
@@ -47,5 +50,11 @@ const TOAST_RENDERERS = { success: renderToast, error: renderToast };
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const bottomOffset = insets.bottom + TAB_BAR_HEIGHT + CENTER_BUTTON_RISE + 8;
-  return <Toast config={TOAST_RENDERERS} position="bottom" bottomOffset={bottomOffset} />;
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      topOffset={insets.top + HEADER_HEIGHT}
+      bottomOffset={bottomOffset}
+    />
+  );
 }

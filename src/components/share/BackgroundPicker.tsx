@@ -21,7 +21,7 @@ function Swatch({ label, isSelected, onPress, children }: PropsWithChildren<Swat
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      className={`h-[52px] w-[52px] rounded-full border-2 p-[3px] ${isSelected ? 'border-primary' : 'border-transparent'}`}
+      className={`h-[50px] w-[50px] rounded-full border-2 p-[3px] ${isSelected ? 'border-primary' : 'border-transparent'}`}
     >
       <View className="flex-1 items-center justify-center overflow-hidden rounded-full border border-border bg-surface-raised">
         {children}

@@ -51,11 +51,11 @@ export function SharePicker<Item extends { id: string }>(
   const controls = (
     <View className="gap-2">
       {props.children}
-      <View className="-mt-1 flex-row flex-wrap items-center gap-x-4">
+      <View className="-mt-1 flex-row flex-wrap items-center gap-x-2">
         <AppText size="caption" color="textMuted" className="grow">
           {`${selectedCountText} of ${formatNumber(props.totalCount)} selected`}
         </AppText>
-        <View className="flex-row flex-wrap gap-x-4">
+        <View className="flex-row flex-wrap gap-x-3">
           <TextButton size="caption" label="Select all" onPress={() => setVisibleSelection(true)} />
           <TextButton
             size="caption"

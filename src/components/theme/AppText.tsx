@@ -1,3 +1,5 @@
+import { createContext, useContext } from 'react';
+
 import type { ColorName } from '../../constants/colors';
 import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, type TEXT_SIZES } from '../../constants/typography';
 import { BilingualText, type BilingualTextProps } from './BilingualText';
@@ -16,6 +18,9 @@ const SIZE_CLASSES: Record<TextSize, string> = {
   small: 'text-small',
 };
 
+/** Makes every AppText below it compact. */
+export const CompactTextContext = createContext(false);
+
 interface AppTextProps extends BilingualTextProps {
   size?: TextSize;
   color?: ColorName;
@@ -31,10 +36,11 @@ export function AppText({
   ...props
 }: AppTextProps) {
   const { colors } = useTheme();
+  const isInCompactArea = useContext(CompactTextContext);
   return (
     <BilingualText
       {...props}
-      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isCompact || isInCompactArea ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       className={`${SIZE_CLASSES[size]} ${className}`}
       style={{ color: colors[color] }}
     />

@@ -15,10 +15,17 @@ import { PurchaseScreen } from '../../screens/purchaseScreen/PurchaseScreen';
 import { RateFriendItemsScreen } from '../../screens/rateFriendItemsScreen/RateFriendItemsScreen';
 import { ShareFormatScreen } from '../../screens/shareFormatScreen/ShareFormatScreen';
 import { SharePickScreen } from '../../screens/sharePickScreen/SharePickScreen';
+import { dismissSuccessNotification } from '../../utils/notifications';
 import type { StackRoutes } from '../routes';
 import { TabNavigator } from '../tabs/TabNavigator';
 
 const Stack = createStackNavigator<StackRoutes>();
+
+const ROUTES_WITH_BOTTOM_CONTROLS: (keyof StackRoutes)[] = [
+  'EntryForm',
+  'EntryDetail',
+  'RateFriendItems',
+];
 
 export function StackNavigator() {
   const isOnboardingDone = useAppStateSelector(({ appState }) => appState.onboardingDone);
@@ -26,6 +33,10 @@ export function StackNavigator() {
 
   return (
     <Stack.Navigator
+      screenListeners={({ route }) => ({
+        focus: () =>
+          ROUTES_WITH_BOTTOM_CONTROLS.includes(route.name) && dismissSuccessNotification(),
+      })}
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { CategoryPicker } from '../../components/inputs/CategoryPicker';
@@ -9,6 +9,7 @@ import type { ColorName } from '../../constants/colors';
 import { RATING_LABELS, VERDICT_APPEARANCES, type IconName } from '../../constants/labels';
 import { RATINGS } from '../../domain/entry';
 import { formatEntryCount } from '../../utils/format';
+import { dismissSuccessNotification } from '../../utils/notifications';
 import { useBatchActions } from './useBatchActions';
 
 interface BatchActionBarProps {
@@ -20,6 +21,7 @@ export function BatchActionBar({ selectedIds, onExit }: BatchActionBarProps) {
   const actions = useBatchActions(selectedIds, onExit);
   const [isCategorySheetOpen, setIsCategorySheetOpen] = useState(false);
   useAndroidBack(onExit);
+  useEffect(dismissSuccessNotification, []);
 
   const isDisabled = selectedIds.size === 0;
   const renderAction = (

@@ -54,30 +54,33 @@ export function EntryDetailScreen({ navigation, route }: StackProps<'EntryDetail
         </ScreenHeader>
       }
     >
-      <SubjectPicture
-        isLarge
-        subject={entry}
-        photoUri={getPhotoUri(entry)}
-        className="aspect-square max-h-[420px] min-h-52 w-full rounded-summary"
-      />
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <AppText
-            isBold
-            selectable
-            role="heading"
-            size={primaryName.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
-          >
-            {primaryName}
-          </AppText>
-          {secondaryName && (
-            <AppText selectable size="subheading" color="textMuted">
-              {secondaryName}
-            </AppText>
-          )}
+      <View className="w-full max-w-[420px] self-center">
+        <SubjectPicture
+          isLarge
+          subject={entry}
+          photoUri={getPhotoUri(entry)}
+          className="aspect-square w-full rounded-summary"
+        />
+        <View className="absolute right-3 top-3">
+          <VerdictBadge verdict={entry.verdict} />
         </View>
-        {entry.verdict === 'unrated' && <VerdictBadge verdict="unrated" />}
       </View>
+      <View>
+        <AppText
+          isBold
+          selectable
+          role="heading"
+          size={primaryName.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+        >
+          {primaryName}
+        </AppText>
+        {secondaryName && (
+          <AppText selectable size="subheading" color="textMuted">
+            {secondaryName}
+          </AppText>
+        )}
+      </View>
+
       <VerdictPicker value={entry.verdict} onChange={changeVerdict} />
       <MenuCard>
         <ValueRow

@@ -47,7 +47,6 @@ export function NameFields({
         ref={chineseInputRef}
         isChinese
         label="Chinese name"
-        placeholder="中文名"
         initialValue={values.nameZh}
         errorMessage={errors?.nameZh && ERROR_MESSAGES[errors.nameZh]}
         onChangeText={(nameZh) => onChange({ nameZh })}
@@ -58,7 +57,6 @@ export function NameFields({
       <TextField
         ref={englishInputRef}
         label="English name"
-        placeholder="One name is enough"
         initialValue={values.nameEn}
         errorMessage={errors?.nameEn && ERROR_MESSAGES[errors.nameEn]}
         onChangeText={(nameEn) => onChange({ nameEn })}

@@ -1,8 +1,8 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import { PillButton } from '../../components/buttons/PillButton';
-import { RoundButton } from '../../components/buttons/RoundButton';
 import { TextButton } from '../../components/buttons/TextButton';
+import { Touchable } from '../../components/buttons/Touchable';
 import { SubjectPicture } from '../../components/cards/SubjectPicture';
 import { Notice } from '../../components/layout/Notice';
 import { Icon } from '../../components/theme/Icon';
@@ -40,9 +40,15 @@ export function PhotoField({ subject, isBusy, deniedSource, onAdd, onRemove }: P
               photoUri={photoUri}
               className="h-[100px] w-[100px] rounded-card"
             />
-            <View className="absolute bottom-1 right-1">
-              <RoundButton label="Remove photo" icon="trash-outline" onPress={onRemove} />
-            </View>
+            <Touchable
+              label="Remove photo"
+              onPress={onRemove}
+              className="absolute right-0 top-0 h-touch w-touch items-end p-1.5"
+            >
+              <View className="h-7 w-7 items-center justify-center rounded-full bg-scrim">
+                <Icon name="close" size={18} color="tabBarText" />
+              </View>
+            </Touchable>
           </View>
         ) : (
           <View className="h-[100px] w-[100px] items-center justify-center rounded-card border-2 border-dashed border-accent bg-surface">
@@ -75,8 +81,8 @@ export function PhotoField({ subject, isBusy, deniedSource, onAdd, onRemove }: P
           <TextButton
             size="caption"
             color="unratedText"
-            icon="settings-outline"
-            label="Open Settings"
+            label="Settings"
+            accessibilityLabel="Open Settings"
             onPress={openSystemSettings}
           />
         </Notice>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -26,7 +26,7 @@ interface FriendRowProps {
 }
 
 export function FriendRow({ friend, catalog, onPress, onDelete }: FriendRowProps) {
-  const { id, label, itemCount, lastComparableCount } = friend.record;
+  const { label, itemCount, lastComparableCount } = friend.record;
   const hasCompared = lastComparableCount !== undefined;
   const compatibility = useMemo(
     () => (hasCompared ? computeCompatibility(resolveFriendItems(friend, catalog)) : undefined),
@@ -34,14 +34,17 @@ export function FriendRow({ friend, catalog, onPress, onDelete }: FriendRowProps
   );
   const score = compatibility?.score ?? null;
   const comparableText =
-    compatibility && `${formatNumber(compatibility.comparableCount)} comparable`;
+    compatibility && `${formatNumber(compatibility.comparableCount)}\u00a0comparable`;
   const summary = joinParts([formatCount(itemCount, 'item'), comparableText], ' · ');
 
-  const renderDeleteAction = (_progress: unknown, _offset: unknown, row: SwipeableMethods) => (
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
+
+  const renderDeleteAction = () => (
     <Touchable
       label={`Delete ${label}`}
       onPress={() => {
-        row.close();
+        swipeableRef.current?.close();
         onDelete();
       }}
       className="ml-2 w-[88px] items-center justify-center gap-1 rounded-card bg-danger"
@@ -55,12 +58,18 @@ export function FriendRow({ friend, catalog, onPress, onDelete }: FriendRowProps
 
   return (
     <View className="pb-2">
-      {/* The key resets the swipe of a recycled row. */}
-      <ReanimatedSwipeable key={id} overshootRight={false} renderRightActions={renderDeleteAction}>
+      <ReanimatedSwipeable
+        ref={swipeableRef}
+        overshootRight={false}
+        renderRightActions={renderDeleteAction}
+        onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+        onSwipeableClose={() => (isSwipedRef.current = false)}
+      >
         <View className="rounded-card bg-surface">
           <Touchable
             label={joinParts([label, summary, score !== null && `${score}% match`], ', ')}
-            onPress={onPress}
+            // The end of a swipe is not a tap.
+            onPress={() => !isSwipedRef.current && onPress()}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={onDelete}
             className={`min-h-[84px] flex-row items-center gap-3 rounded-card border-border px-3.5 py-2.5 ${CARD_EDGE_CLASS}`}

@@ -63,6 +63,8 @@ export function FriendsScreen({ navigation }: TabProps<'Friends'>) {
         scrollResetKey={friends[0]?.record.importId}
         renderItem={({ item: { id, friend } }) => (
           <FriendRow
+            // Resets the swipe of a recycled row.
+            key={id}
             friend={friend}
             catalog={catalog}
             onPress={() => navigation.navigate('FriendCatalog', { friendId: id })}

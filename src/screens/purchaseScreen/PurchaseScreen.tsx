@@ -6,7 +6,7 @@ import { TextButton } from '../../components/buttons/TextButton';
 import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { StateMessage } from '../../components/layout/StateMessage';
+import { StateEmblem } from '../../components/layout/StateMessage';
 import { AppText } from '../../components/theme/AppText';
 import { usePurchaseSelector } from '../../context/AppContext';
 import { UNLOCKED_MESSAGE, useProduct, usePurchase } from '../../hooks/usePurchase';
@@ -49,12 +49,14 @@ export function PurchaseScreen({ navigation }: StackProps<'Purchase'>) {
 
   return (
     <Screen header={<ScreenHeader onClose={navigation.goBack} />} footer={footer}>
-      <View className="-mb-4 -mt-4">
-        <StateMessage
-          illustration="success"
-          title="Unlock file export"
-          message="Pay once and keep it for life."
-        />
+      <View className="items-center gap-1 pb-2">
+        <StateEmblem illustration="success" />
+        <AppText isBold isCompact role="heading" size="title" className="text-center">
+          Unlock file export
+        </AppText>
+        <AppText color="textMuted" className="text-center">
+          Pay once and keep it for life.
+        </AppText>
       </View>
       {product.isError && (
         <Notice isWarning icon="cloud-offline" message="The price couldn't be loaded.">

@@ -12,21 +12,23 @@ import { formatDate } from '../../utils/format';
 export function PurchaseStatusCard({ onUnlock }: { onUnlock: () => void }) {
   const purchase = usePurchaseSelector((state) => state.purchase);
   return (
-    <Card isSummary className="flex-row flex-wrap items-center gap-3 p-4">
-      <Illustration source={STATE_ILLUSTRATIONS[purchase ? 'success' : 'empty']} size={54} />
-      <View className="min-w-28 flex-1">
-        <AppText isBold size="subheading">
-          File export
-        </AppText>
-        <AppText size="caption" color="textMuted">
-          {purchase ? `Unlocked on ${formatDate(purchase.unlockedAt)}` : 'Not unlocked yet'}
-        </AppText>
+    <Card isSummary className="flex-row items-center gap-3 p-4">
+      <Illustration source={STATE_ILLUSTRATIONS[purchase ? 'success' : 'empty']} size={52} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
+        <View className="shrink">
+          <AppText isBold size="subheading">
+            File export
+          </AppText>
+          <AppText size="caption" color="textMuted">
+            {purchase ? `Unlocked ${formatDate(purchase.unlockedAt)}` : 'Locked'}
+          </AppText>
+        </View>
+        {purchase ? (
+          <VerdictBadge verdict="like" label="For life" />
+        ) : (
+          <PillButton isSmall label="Unlock" onPress={onUnlock} />
+        )}
       </View>
-      {purchase ? (
-        <VerdictBadge verdict="like" label="For life" />
-      ) : (
-        <PillButton isSmall label="Unlock" onPress={onUnlock} />
-      )}
     </Card>
   );
 }

@@ -2,7 +2,11 @@ import { useAppContext } from '../../context/AppContext';
 import { MAX_EXPORT_BYTE_COUNT } from '../../domain/catalogFile';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
-import { exportCatalogFile, type ExportRequest, type ExportResult } from '../../services/transfer/exportCatalogFile';
+import {
+  exportCatalogFile,
+  type ExportRequest,
+  type ExportResult,
+} from '../../services/transfer/exportCatalogFile';
 import { formatCount } from '../../utils/format';
 import { notifyFailure } from '../../utils/notifications';
 
