@@ -15,3 +15,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 84 }),
   };
 });
+
+// @react-navigation/stack logs this on import. Remove the filter once it drops InteractionManager.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager')) logWarning(message, ...details);
+};
+
+// A test that expects an error log clears this mock.
+beforeEach(() => jest.spyOn(console, 'error').mockClear());
+afterEach(() => expect(console.error).not.toHaveBeenCalled());
