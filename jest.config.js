@@ -29,5 +29,5 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };

@@ -23,5 +23,12 @@ console.warn = (message, ...details) => {
 };
 
 // A test that expects an error log clears this mock.
-beforeEach(() => jest.spyOn(console, 'error').mockClear());
-afterEach(() => expect(console.error).not.toHaveBeenCalled());
+let errorLog;
+beforeEach(() => {
+  errorLog = jest.spyOn(console, 'error');
+});
+afterEach(() => {
+  const loggedErrors = errorLog.mock.calls.map(([message]) => String(message));
+  errorLog.mockRestore();
+  expect(loggedErrors).toEqual([]);
+});
