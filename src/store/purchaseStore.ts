@@ -40,9 +40,12 @@ export function createPurchaseStore({ purchases, secureStorage }: Services) {
       async initializePurchases() {
         // A read can throw on Android. Export stays locked and pendingCheck restores the record.
         const loading = ignoreFailure(loadPurchase());
-        purchases.setConfirmationHandler(async (confirmation) => {
-          await loading;
-          await persistUnlock(confirmation);
+        // Confirmations run in order, so a duplicate event finds the record of the first.
+        let lastOperation = loading;
+        purchases.setConfirmationHandler((confirmation) => {
+          const write = lastOperation.then(() => persistUnlock(confirmation));
+          lastOperation = ignoreFailure(write);
+          return write;
         });
         await Promise.all([loading, ignoreFailure(purchases.pendingCheck())]);
       },
