@@ -1,6 +1,5 @@
-import { removeEntries, upsertEntries, type Catalog } from './catalog';
+import { findEntry, removeEntries, upsertEntries, type Catalog } from './catalog';
 import type { Entry, EntryFields } from './entry';
-import { findItemById } from './nameIndex';
 
 export interface EntryPatch {
   id: string;
@@ -33,7 +32,7 @@ export function applyCatalogChange(previous: Catalog, change: CatalogChange): Ap
   const releasedPhotoPaths: string[] = [];
 
   for (const { id, fields, updatedAt } of patches) {
-    const entry = findItemById(previous, id);
+    const entry = findEntry(previous, id);
     if (!entry) continue;
     const changedNames = (Object.keys(fields) as (keyof EntryFields)[]).filter(
       (name) => fields[name] !== entry[name],
@@ -47,7 +46,7 @@ export function applyCatalogChange(previous: Catalog, change: CatalogChange): Ap
     }
   }
   for (const id of removedIds) {
-    const photoPath = findItemById(previous, id)?.photoPath;
+    const photoPath = findEntry(previous, id)?.photoPath;
     if (photoPath) releasedPhotoPaths.push(photoPath);
   }
 

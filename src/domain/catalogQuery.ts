@@ -1,6 +1,6 @@
 import type { Catalog } from './catalog';
-import type { Category, Entry, Verdict } from './entry';
-import type { IndexedList } from './nameIndex';
+import type { Category, Entry, Names, Verdict } from './entry';
+import { getNameOrder, listSearchKeys, type IndexedList } from './nameIndex';
 import { createSearchPredicate } from './searchKeys';
 
 export type EntryFilter = 'all' | Verdict | 'private';
@@ -21,17 +21,18 @@ export const DEFAULT_QUERY: CatalogQuery = {
 };
 
 /** Returns the items that match `searchText`, in list order unless `sortOrder` is "name". */
-export function searchList<Item>(
-  { items, nameIndex }: IndexedList<Item>,
+export function searchList<Item extends Names & { id: string }>(
+  list: IndexedList<Item>,
   searchText: string,
   sortOrder: SortOrder = 'newest',
 ): readonly Item[] {
+  const { items } = list;
   const matchesSearch = createSearchPredicate(searchText);
-  const searchKeys = matchesSearch ? nameIndex.getSearchKeys() : [];
+  const searchKeys = matchesSearch ? listSearchKeys(list) : [];
   if (sortOrder === 'newest') {
     return matchesSearch ? items.filter((_, index) => matchesSearch(searchKeys[index]!)) : items;
   }
-  const nameOrder = nameIndex.getNameOrder();
+  const nameOrder = getNameOrder(list);
   const indexes = matchesSearch
     ? nameOrder.filter((index) => matchesSearch(searchKeys[index]!))
     : nameOrder;

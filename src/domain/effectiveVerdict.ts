@@ -2,7 +2,7 @@ import type { Catalog } from './catalog';
 import { isOpinion, type Opinion, type Subject, type Verdict } from './entry';
 import type { Friend } from './friend';
 import { findBestMatch } from './matchKey';
-import { findItemsByMatchKey } from './nameIndex';
+import { findItemsByMatchKey, listMatchKeys } from './nameIndex';
 
 /** A friend's item as the owner may see it. */
 export interface ResolvedItem extends Subject {
@@ -17,7 +17,7 @@ export interface ResolvedItem extends Subject {
 
 /** Resolves every item, in file order. A rated catalog entry takes precedence over `myVerdicts`. */
 export function resolveFriendItems(friend: Friend, catalog: Catalog): ResolvedItem[] {
-  const matchKeys = friend.nameIndex.getMatchKeys();
+  const matchKeys = listMatchKeys(friend);
   return friend.items.map((item, index) => {
     const matchKey = matchKeys[index]!;
     const ratedEntries = findItemsByMatchKey(catalog, matchKey).filter(

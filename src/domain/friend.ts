@@ -1,6 +1,11 @@
 import type { Opinion, Rating, Subject } from './entry';
 import { findBestMatch } from './matchKey';
-import { createIndexedList, findItemsByMatchKey, type IndexedList } from './nameIndex';
+import {
+  createIndexedList,
+  findItemsByMatchKey,
+  listMatchKeys,
+  type IndexedList,
+} from './nameIndex';
 import { cleanText, exceedsLength } from './text';
 
 export const MAX_LABEL_LENGTH = 40;
@@ -44,7 +49,7 @@ export function createFriend(record: FriendRecord, items: readonly ImportedItem[
 
 /** Returns `incoming` with the id, label, ratings and compared state of the copy it replaces. */
 export function carryOverRatings(previous: Friend, incoming: Friend): Friend {
-  const matchKeys = incoming.nameIndex.getMatchKeys();
+  const matchKeys = listMatchKeys(incoming);
   const myVerdicts: Record<string, Rating> = {};
   incoming.items.forEach((item, index) => {
     const previousItem = findBestMatch(item, findItemsByMatchKey(previous, matchKeys[index]!));

@@ -1,31 +1,52 @@
+import { findLowerBound, insertAt, removeAt } from './arrays';
 import type { Names } from './entry';
 import { createMatchKey } from './matchKey';
 import { getSearchKeys, type SearchKeys } from './searchKeys';
 import { compareText } from './text';
 
+type NamedItem = Names & { id: string };
+
 /**
- * Lookup tables for a list, addressed by list index and built on first use. They depend only on
- * ids, names and order, so one index serves every version of a list that differs in other fields.
+ * Lookup tables for a list, addressed by list index and each built on first use. They depend only
+ * on ids, names and order, so one index serves every version of a list that differs in other fields.
  */
 export interface NameIndex {
-  getIndexById(): ReadonlyMap<string, number>;
-  getMatchKeys(): readonly string[];
-  getIndexesByMatchKey(): ReadonlyMap<string, readonly number[]>;
-  getSearchKeys(): readonly SearchKeys[];
-  /** List indexes sorted by the first displayed name, then by id. */
-  getNameOrder(): readonly number[];
+  matchKeys?: readonly string[];
+  indexesByMatchKey?: ReadonlyMap<string, readonly number[]>;
+  searchKeys?: readonly SearchKeys[];
+  nameOrder?: readonly number[];
 }
 
-export interface IndexedList<Item> {
+export interface IndexedList<Item extends NamedItem = NamedItem> {
   items: readonly Item[];
   nameIndex: NameIndex;
 }
 
-type NamedItem = Names & { id: string };
+export function createIndexedList<Item extends NamedItem>(
+  items: readonly Item[],
+): IndexedList<Item> {
+  return { items, nameIndex: {} };
+}
 
-function memoizeResult<Result>(computeResult: () => Result): () => Result {
-  let result: Result | undefined;
-  return () => (result ??= computeResult());
+export function listMatchKeys({ items, nameIndex }: IndexedList): readonly string[] {
+  return (nameIndex.matchKeys ??= items.map(createMatchKey));
+}
+
+export function listSearchKeys({ items, nameIndex }: IndexedList): readonly SearchKeys[] {
+  return (nameIndex.searchKeys ??= items.map(getSearchKeys));
+}
+
+/** NUL sorts before every character of a name, so the id only breaks ties. */
+function createOrderKey(item: NamedItem): string {
+  return `${getSearchKeys(item).sortKey}\0${item.id}`;
+}
+
+/** List indexes sorted by the first displayed name, then by id. */
+export function getNameOrder({ items, nameIndex }: IndexedList): readonly number[] {
+  return (nameIndex.nameOrder ??= items
+    .map((item, index) => ({ key: createOrderKey(item), index }))
+    .sort((first, second) => compareText(first.key, second.key))
+    .map(({ index }) => index));
 }
 
 function groupIndexes(keys: readonly string[]): Map<string, number[]> {
@@ -38,36 +59,50 @@ function groupIndexes(keys: readonly string[]): Map<string, number[]> {
   return indexesByKey;
 }
 
-export function createIndexedList<Item extends NamedItem>(
-  items: readonly Item[],
+export function findItemsByMatchKey<Item extends NamedItem>(
+  list: IndexedList<Item>,
+  matchKey: string,
+): Item[] {
+  list.nameIndex.indexesByMatchKey ??= groupIndexes(listMatchKeys(list));
+  return (list.nameIndex.indexesByMatchKey.get(matchKey) ?? []).map((index) => list.items[index]!);
+}
+
+/** Inserts `item` at `index` and carries the tables over, which is far cheaper than a rebuild. */
+export function insertItem<Item extends NamedItem>(
+  list: IndexedList<Item>,
+  index: number,
+  item: Item,
 ): IndexedList<Item> {
+  const { matchKeys, searchKeys, nameOrder } = list.nameIndex;
   const nameIndex: NameIndex = {
-    getIndexById: memoizeResult(() => {
-      const indexById = new Map<string, number>();
-      items.forEach((item, index) => indexById.set(item.id, index));
-      return indexById;
-    }),
-    getMatchKeys: memoizeResult(() => items.map(createMatchKey)),
-    getIndexesByMatchKey: memoizeResult(() => groupIndexes(nameIndex.getMatchKeys())),
-    getSearchKeys: memoizeResult(() => items.map(getSearchKeys)),
-    getNameOrder: memoizeResult(() =>
-      nameIndex
-        .getSearchKeys()
-        // NUL sorts before every character of a name, so the id only breaks ties.
-        .map(({ sortKey }, index) => ({ key: `${sortKey}\0${items[index]!.id}`, index }))
-        .sort((first, second) => compareText(first.key, second.key))
-        .map(({ index }) => index),
-    ),
+    matchKeys: matchKeys && insertAt(matchKeys, index, createMatchKey(item)),
+    searchKeys: searchKeys && insertAt(searchKeys, index, getSearchKeys(item)),
   };
-  return { items, nameIndex };
+  if (nameOrder) {
+    const orderKey = createOrderKey(item);
+    const rank = findLowerBound(
+      nameOrder,
+      (other) => createOrderKey(list.items[other]!) < orderKey,
+    );
+    const shiftedOrder = nameOrder.map((other) => (other < index ? other : other + 1));
+    nameIndex.nameOrder = insertAt(shiftedOrder, rank, index);
+  }
+  return { items: insertAt(list.items, index, item), nameIndex };
 }
 
-export function findItemById<Item>(list: IndexedList<Item>, id: string): Item | undefined {
-  const index = list.nameIndex.getIndexById().get(id);
-  return index === undefined ? undefined : list.items[index];
-}
-
-export function findItemsByMatchKey<Item>(list: IndexedList<Item>, matchKey: string): Item[] {
-  const indexes = list.nameIndex.getIndexesByMatchKey().get(matchKey) ?? [];
-  return indexes.map((index) => list.items[index]!);
+/** The counterpart of `insertItem`. */
+export function removeItem<Item extends NamedItem>(
+  list: IndexedList<Item>,
+  index: number,
+): IndexedList<Item> {
+  const { matchKeys, searchKeys, nameOrder } = list.nameIndex;
+  const remainingOrder = nameOrder && removeAt(nameOrder, nameOrder.indexOf(index));
+  return {
+    items: removeAt(list.items, index),
+    nameIndex: {
+      matchKeys: matchKeys && removeAt(matchKeys, index),
+      searchKeys: searchKeys && removeAt(searchKeys, index),
+      nameOrder: remainingOrder?.map((other) => (other < index ? other : other - 1)),
+    },
+  };
 }

@@ -31,29 +31,28 @@ function convertToSyllables(foldedName: string): string[] {
 
 /** People type 绿 as "lv" or as "lu". */
 function listSpellings(syllables: string[]): string[][] {
+  if (syllables.length === 0) return [];
   const alternative = syllables.map((syllable) => syllable.replace(/^([ln])v(e?)$/, '$1u$2'));
   return alternative.join('') === syllables.join('') ? [syllables] : [syllables, alternative];
 }
 
-function createSearchKeys(names: Names): SearchKeys {
-  const keys: SearchKeys = { text: '', spelling: '', syllableOffsets: [], sortKey: '' };
-  for (const name of [names.nameEn, names.nameZh]) {
-    if (name === undefined) continue;
-    const foldedName = foldText(name);
-    const syllables = convertToSyllables(foldedName);
-    const initials = syllables.map((syllable) => syllable[0]).join('');
-    keys.text += `${foldedName}\n${initials}\n`;
-    keys.sortKey ||= syllables.join(' ') || foldedName;
-    if (syllables.length === 0) continue;
-    for (const spelling of listSpellings(syllables)) {
-      for (const syllable of spelling) {
-        keys.syllableOffsets.push(keys.spelling.length);
-        keys.spelling += syllable;
-      }
-      keys.spelling += '\n';
-    }
+function createSearchKeys({ nameEn, nameZh }: Names): SearchKeys {
+  const foldedNames = [nameEn, nameZh].filter((name) => name !== undefined).map(foldText);
+  const syllableLists = foldedNames.map(convertToSyllables);
+  const initials = syllableLists.map((list) => list.map((syllable) => syllable[0]).join(''));
+  const parts = syllableLists.flatMap(listSpellings).flatMap((spelling) => [...spelling, '\n']);
+  const syllableOffsets: number[] = [];
+  let offset = 0;
+  for (const part of parts) {
+    syllableOffsets.push(offset);
+    offset += part.length;
   }
-  return keys;
+  return {
+    text: [...foldedNames, ...initials].join('\n'),
+    spelling: parts.join(''),
+    syllableOffsets,
+    sortKey: syllableLists[0]?.join(' ') || (foldedNames[0] ?? ''),
+  };
 }
 
 // Pinyin conversion dominates search and sort, so each name pair is converted once per launch.

@@ -15,6 +15,19 @@ export function countOpinions(entries: readonly { verdict: Verdict }[]): Opinion
   return { likeCount, dislikeCount };
 }
 
+export function adjustOpinionCounts(
+  counts: OpinionCounts,
+  removedEntries: readonly { verdict: Verdict }[],
+  addedEntries: readonly { verdict: Verdict }[],
+): OpinionCounts {
+  const removed = countOpinions(removedEntries);
+  const added = countOpinions(addedEntries);
+  return {
+    likeCount: counts.likeCount - removed.likeCount + added.likeCount,
+    dislikeCount: counts.dislikeCount - removed.dislikeCount + added.dislikeCount,
+  };
+}
+
 export function countOpinionsByCategory(
   entries: readonly { verdict: Verdict; category: Category }[],
 ): (OpinionCounts & { category: Category })[] {

@@ -1,10 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createCatalog, type Catalog } from '../domain/catalog';
+import { createCatalog, findEntry, type Catalog } from '../domain/catalog';
 import { applyCatalogChange, type CatalogChange } from '../domain/catalogChange';
 import { assignExistingEntries, createMergeChange, type MergeItem } from '../domain/catalogMerge';
 import type { Entry, EntryFields } from '../domain/entry';
-import { findItemById } from '../domain/nameIndex';
 import { discardPhotos } from '../services/storage/photos';
 import { copyMergePhotos } from '../services/transfer/copyMergePhotos';
 import type { TaskControl } from '../services/transfer/task';
@@ -58,7 +57,7 @@ export function createCatalogStore(
       catalog: initialCatalog,
 
       saveEntry(id, fields) {
-        if (findItemById(get().catalog, id)) return get().updateEntries([id], fields);
+        if (findEntry(get().catalog, id)) return get().updateEntries([id], fields);
         const createdAt = new Date().toISOString();
         return commitChange({
           additions: [{ ...fields, id, source: 'user', createdAt, updatedAt: createdAt }],

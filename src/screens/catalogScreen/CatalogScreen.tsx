@@ -14,7 +14,6 @@ import { NoMatches } from '../../components/lists/NoMatches';
 import { useCatalogQuerySelector, useCatalogSelector, useServices } from '../../context/AppContext';
 import { DEFAULT_QUERY, queryCatalog } from '../../domain/catalogQuery';
 import type { Entry } from '../../domain/entry';
-import { countOpinions } from '../../domain/statistics';
 import { useGetPhotoUri } from '../../hooks/useGetPhotoUri';
 import type { TabProps } from '../../navigation/routes';
 import { formatNumber } from '../../utils/format';
@@ -29,7 +28,6 @@ export function CatalogScreen({ navigation }: TabProps<'Catalog'>) {
   const catalog = useCatalogSelector((state) => state.catalog);
   const { query, updateQuery } = useCatalogQuerySelector((state) => state);
   const visibleEntries = useMemo(() => queryCatalog(catalog, query), [catalog, query]);
-  const counts = useMemo(() => countOpinions(catalog.items), [catalog]);
   const { selectedIds, toggleEntry, ...batch } = useBatchSelection(visibleEntries);
   const isBatchMode = selectedIds !== null;
   const listRef = useRef<FlashListRef<Entry>>(null);
@@ -66,7 +64,7 @@ export function CatalogScreen({ navigation }: TabProps<'Catalog'>) {
   if (catalog.items.length === 0 && !isBatchMode) {
     return (
       <Screen hasTabBar header={<ScreenHeader title="Catalog" />}>
-        <CatalogSummary {...counts} />
+        <CatalogSummary {...catalog.counts} />
         <StateMessage
           illustration="empty"
           title="No entries yet"
@@ -118,7 +116,7 @@ export function CatalogScreen({ navigation }: TabProps<'Catalog'>) {
         scrollResetKey={query}
         ListHeaderComponent={
           <>
-            <CatalogSummary {...counts} />
+            <CatalogSummary {...catalog.counts} />
             <CatalogControls
               entries={catalog.items}
               visibleCount={visibleEntries.length}

@@ -1,7 +1,7 @@
 import { CATEGORY_LABELS, RATING_LABELS } from '../../constants/labels';
 import { useAppContext } from '../../context/AppContext';
+import { findEntry } from '../../domain/catalog';
 import type { Category, EntryFields, Rating } from '../../domain/entry';
-import { findItemById } from '../../domain/nameIndex';
 import { useDeleteEntries } from '../../hooks/useDeleteEntries';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
@@ -29,9 +29,7 @@ export function useBatchActions(selectedIds: ReadonlySet<string>, onDone: () => 
 
   async function confirmAndMarkPublic(): Promise<boolean> {
     const { catalog } = catalogStore.getState();
-    const privateCount = [...selectedIds].filter(
-      (id) => findItemById(catalog, id)?.isPrivate,
-    ).length;
+    const privateCount = [...selectedIds].filter((id) => findEntry(catalog, id)?.isPrivate).length;
     const isConfirmed =
       privateCount === 0 ||
       (await requestConfirmation({

@@ -10,8 +10,8 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { AppText } from '../../components/theme/AppText';
 import { CATEGORY_LABELS } from '../../constants/labels';
 import { useCatalogSelector, useServices } from '../../context/AppContext';
+import { findEntry } from '../../domain/catalog';
 import { getPrimaryName, getSecondaryName, type Rating } from '../../domain/entry';
-import { findItemById } from '../../domain/nameIndex';
 import { useDeleteEntries } from '../../hooks/useDeleteEntries';
 import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
 import { useGetPhotoUri } from '../../hooks/useGetPhotoUri';
@@ -25,7 +25,7 @@ export function EntryDetailScreen({ navigation, route }: StackProps<'EntryDetail
   const { entryId } = route.params;
   const { haptics } = useServices();
   const getPhotoUri = useGetPhotoUri();
-  const storedEntry = useCatalogSelector(({ catalog }) => findItemById(catalog, entryId));
+  const storedEntry = useCatalogSelector(({ catalog }) => findEntry(catalog, entryId));
   const entry = useLastDefinedValue(storedEntry, `entryId ${entryId}`);
   const updateEntries = useCatalogSelector((state) => state.updateEntries);
   const confirmAndDelete = useDeleteEntries();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useAppContext, useCatalogSelector } from '../../context/AppContext';
+import { findEntry } from '../../domain/catalog';
 import {
   cleanNames,
   validateNames,
@@ -9,7 +10,7 @@ import {
   type EntryFormValues,
 } from '../../domain/entry';
 import { createMatchKey } from '../../domain/matchKey';
-import { findItemById, findItemsByMatchKey } from '../../domain/nameIndex';
+import { findItemsByMatchKey } from '../../domain/nameIndex';
 
 function createFormValues(entry: Entry | undefined, defaultCategory: Category): EntryFormValues {
   return {
@@ -27,7 +28,7 @@ export function useEntryForm(entryId: string, defaultCategory: Category) {
   const { entryDraftStore } = useAppContext();
   const { catalog, saveEntry } = useCatalogSelector((state) => state);
   const [initial] = useState(() => {
-    const entry = findItemById(catalog, entryId);
+    const entry = findEntry(catalog, entryId);
     const { draft } = entryDraftStore.getState();
     return {
       isEditing: entry !== undefined,

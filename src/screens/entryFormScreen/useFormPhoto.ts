@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAppContext } from '../../context/AppContext';
+import { findEntry } from '../../domain/catalog';
 import type { EntryFormValues } from '../../domain/entry';
-import { findItemById } from '../../domain/nameIndex';
 import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
 import { discardPhotos, storePhoto } from '../../services/storage/photos';
 import type { PhotoPickResult } from '../../services/types';
@@ -65,7 +65,7 @@ export function useFormPhoto({
   async function releaseDraft(): Promise<void> {
     isReleasedRef.current = true;
     if (!(await removeDraft())) return;
-    const savedPath = findItemById(catalogStore.getState().catalog, entryId)?.photoPath;
+    const savedPath = findEntry(catalogStore.getState().catalog, entryId)?.photoPath;
     const unusedPaths = storedPathsRef.current.filter((path) => path !== savedPath);
     await discardPhotos(services, unusedPaths);
   }
