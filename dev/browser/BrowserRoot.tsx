@@ -1,5 +1,5 @@
 import { Suspense, use } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { App } from '../../App';
 import { lightColors } from '../../src/constants/colors';
@@ -7,18 +7,12 @@ import { createDevServices } from '../createDevServices';
 import { PURCHASE_MODES } from '../FakePurchaseService';
 import { replaceWithSeed } from '../seeds';
 import { createBrowserServices } from './createBrowserServices';
+import { installFocusBehavior } from './focusBehavior';
 
 const PHONE_WIDTH = 390;
 const MAX_UNFRAMED_WIDTH = 500;
 
-// react-native-web lacks this method. Remove the assignment once it has one.
-AccessibilityInfo.sendAccessibilityEvent = (view) => {
-  const element = view as unknown as HTMLElement;
-  if (element.closest('[role="dialog"]')?.contains(document.activeElement)) return;
-  element.tabIndex = -1;
-  element.style.outline = 'none';
-  element.focus({ preventScroll: true });
-};
+installFocusBehavior();
 
 const url = new URL(window.location.href);
 

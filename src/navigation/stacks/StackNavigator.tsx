@@ -40,7 +40,10 @@ export function StackNavigator() {
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
-        animation: isMotionReduced ? 'none' : undefined,
+        // A detached screen can get `display: none`, on a phone too. FlashList then measures each
+        // row as 0 points tall and mounts all of them.
+        detachPreviousScreen: false,
+        animation: isMotionReduced ? 'fade' : undefined,
       }}
     >
       {isOnboardingDone ? (
