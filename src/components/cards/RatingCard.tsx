@@ -15,6 +15,7 @@ import { RatingCardFace } from './RatingCardFace';
 
 export const CARD_EXIT_DURATION_MS = 260;
 const SWIPE_DISTANCE = 100;
+const STAMP_FADE_DISTANCE = 70;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.1;
 const WAITING_TILT_DEGREES = -3;
@@ -22,7 +23,7 @@ const WAITING_TILT_DEGREES = -3;
 function Stamp({ opinion, offsetX }: { opinion: Opinion; offsetX: SharedValue<number> }) {
   const isLike = opinion === 'like';
   const style = useAnimatedStyle(() => ({
-    opacity: Math.max(0, Math.min(1, ((isLike ? 1 : -1) * offsetX.get()) / SWIPE_DISTANCE)),
+    opacity: Math.max(0, Math.min(1, ((isLike ? 1 : -1) * offsetX.get()) / STAMP_FADE_DISTANCE)),
     transform: [{ rotate: isLike ? '-12deg' : '12deg' }],
   }));
   const position = { position: 'absolute', top: 32, [isLike ? 'left' : 'right']: 28 } as const;

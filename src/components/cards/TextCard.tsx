@@ -11,9 +11,10 @@ export interface TextCardProps {
   body: string;
 }
 
+/** Focusable, so that a hardware keyboard can scroll a page of text. */
 export function TextCard({ icon, title, body }: TextCardProps) {
   return (
-    <Card className="gap-1.5 p-4">
+    <Card tabIndex={0} className="gap-1.5 p-4">
       <View className="flex-row items-center gap-2.5">
         <Icon name={icon} color="likeText" />
         <AppText isBold role="heading" size="subheading" className="flex-1">
