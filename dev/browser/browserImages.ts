@@ -27,14 +27,25 @@ export const imageProcessor: ImageProcessor = {
   },
 };
 
+/** The computed style of a line-clamped text names another `display`, which loses its ellipsis. */
+function restoreLineClamp(node: Node): void {
+  if (node instanceof HTMLElement && Number(node.style.webkitLineClamp) > 0)
+    node.style.display = '-webkit-box';
+}
+
 // react-native-view-shot distorts its web output.
 export const viewCapture: ViewCapture = {
   async captureView(view) {
     const element = view as unknown as HTMLElement;
+    const { width, height } = element.getBoundingClientRect();
     const blob = await domToBlob(element, {
       type: 'image/jpeg',
       quality: 0.92,
-      scale: window.devicePixelRatio,
+      width,
+      height,
+      // The output size is rounded down, and a browser rounds a fractional width down as well.
+      scale: (Math.round(width * window.devicePixelRatio) + 0.01) / width,
+      onCloneEachNode: restoreLineClamp,
     });
     return createBlobUri(new File([blob], 'Tastecat.jpg', { type: blob.type }));
   },

@@ -12,12 +12,13 @@ export const IMAGE_MARGIN_PX = 44;
 export const PANEL_PADDING_PX = 40;
 
 const MAX_THREE_COLUMN_CELL_COUNT = 45;
-const TITLE_HEADER_HEIGHT_PX = 340;
-const COMPARISON_HEADER_HEIGHT_PX = 760;
-const SECTION_START_HEIGHT_PX = 140;
-const SECTION_END_HEIGHT_PX = 56;
-const GAP_HEIGHT_PX = 40;
-const FOOTER_HEIGHT_PX = 170;
+// Every block height is a multiple of 6, so its edges fall on whole points at 2x and 3x.
+const TITLE_HEADER_HEIGHT_PX = 342;
+const COMPARISON_HEADER_HEIGHT_PX = 762;
+const SECTION_START_HEIGHT_PX = 138;
+const SECTION_END_HEIGHT_PX = 54;
+const GAP_HEIGHT_PX = 36;
+const FOOTER_HEIGHT_PX = 168;
 
 export interface ImageGrid {
   columnCount: number;
@@ -33,7 +34,7 @@ const THREE_COLUMN_GRID: ImageGrid = {
   cellSizePx: 282,
   fontSizePx: 35,
   lineHeightPx: 44,
-  rowHeightPx: 440,
+  rowHeightPx: 438,
 };
 const FOUR_COLUMN_GRID: ImageGrid = {
   columnCount: 4,

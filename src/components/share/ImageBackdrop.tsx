@@ -6,8 +6,8 @@ import { longImageColors } from '../../constants/colors';
 import { useImageRenderOptions } from './imageRenderContext';
 import { TrackedImage } from './TrackedImage';
 
-/** A photo repeats at this height. Stretching one copy over 8,000 px would blur it. */
-const PHOTO_TILE_HEIGHT_PX = 1_920;
+/** Above this height a photo repeats. Stretching one copy over 8,000 px would blur it. */
+const MAX_PHOTO_TILE_HEIGHT_PX = 2_800;
 
 interface ImageBackdropProps {
   topPx: number;
@@ -31,7 +31,9 @@ export function ImageBackdrop({ topPx, heightPx, sliceHeightPx }: ImageBackdropP
     );
   }
 
-  const tileHeightPx = Math.min(PHOTO_TILE_HEIGHT_PX, sliceHeightPx);
+  const tileHeightPx = Math.ceil(
+    sliceHeightPx / Math.ceil(sliceHeightPx / MAX_PHOTO_TILE_HEIGHT_PX),
+  );
   const firstTileIndex = Math.floor(topPx / tileHeightPx);
   const tileCount = Math.ceil((topPx + heightPx) / tileHeightPx) - firstTileIndex;
   return (
@@ -44,7 +46,9 @@ export function ImageBackdrop({ topPx, heightPx, sliceHeightPx }: ImageBackdropP
             position: 'absolute',
             top: ((firstTileIndex + index) * tileHeightPx - topPx) * scale,
             width: '100%',
-            height: tileHeightPx * scale,
+            // Tiles overlap slightly and every other one is mirrored, so no seam shows.
+            height: tileHeightPx * scale + 1,
+            transform: [{ scaleY: (firstTileIndex + index) % 2 === 0 ? 1 : -1 }],
           }}
         />
       ))}

@@ -19,7 +19,7 @@ import { ImageText } from './ImageText';
 import { SECTION_APPEARANCES } from './sectionAppearances';
 import { TrackedImage } from './TrackedImage';
 
-const PANEL_RADIUS_PX = 56;
+const PANEL_RADIUS_PX = 54;
 const PANEL_CONTENT_WIDTH_PX = IMAGE_WIDTH_PX - 2 * (IMAGE_MARGIN_PX + PANEL_PADDING_PX);
 
 /** One strip of a section's white panel. */
@@ -63,7 +63,7 @@ function CellRow({ cells }: { cells: ImageCell[] }) {
   const { columnCount, cellSizePx } = layout.grid;
   const gapPx = (PANEL_CONTENT_WIDTH_PX - columnCount * cellSizePx) / (columnCount - 1);
   return (
-    <Panel style={{ gap: gapPx * scale }}>
+    <Panel style={{ gap: gapPx * scale, justifyContent: 'center' }}>
       {cells.map((cell, columnIndex) => (
         <ImageCellView key={columnIndex} cell={cell} />
       ))}

@@ -40,9 +40,11 @@ function ComparisonSummary({ ownerLabel, friendLabel, score }: ImageComparison) 
         className="max-w-full flex-row flex-wrap justify-center"
         style={{ columnGap: 20 * scale }}
       >
-        <ImageText isBold sizePx={sizePx} color={color}>{`${ownerLabel} &`}</ImageText>
         <ImageText isBold sizePx={sizePx} color={color}>
-          {friendLabel}
+          {ownerLabel}
+        </ImageText>
+        <ImageText isBold sizePx={sizePx} color={color}>
+          {`& ${friendLabel}`}
         </ImageText>
       </View>
       {score !== null && (

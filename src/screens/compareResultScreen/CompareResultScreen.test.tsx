@@ -77,7 +77,7 @@ describe('the comparison image', () => {
     await pressButtons('Continue with 6');
     await typeText('Your name', 'Lin');
 
-    expect(await saveImage(device)).toMatch(/Lin &\nMika\n67%.*We both like\n4.*We disagree\n2/s);
+    expect(await saveImage(device)).toMatch(/Lin\n& Mika\n67%.*We both like\n4.*We disagree\n2/s);
   });
 
   it('is recomputed without private items and does not mention them', async () => {
