@@ -36,6 +36,8 @@ describe('tolerated forms', () => {
   it.each([
     ['a byte order mark', `\ufeff${cleanText}`],
     ['CRLF and tabs', JSON.stringify(JSON.parse(cleanText), null, '\t').replace(/\n/g, '\r\n')],
+    ['full-width keywords', cleanText.replace(/"like"/g, '"ｌｉｋｅ"')],
+    ['a date with a space and a bare offset', cleanText.replace('T10:00:00Z', ' 18:00:00+0800')],
     ['unknown fields', cleanText.replace(/\{/g, '{"note":[1],')],
     ['other letter case', cleanText.replace(/"food"/g, '"Food"').replace(/"like"/g, '"LIKE"')],
   ])('reads a file with %s like the clean one', (_description, text) => {

@@ -9,6 +9,7 @@ import {
 } from './catalogFile';
 import { CATEGORIES, MAX_NAME_LENGTH, OPINIONS } from './entry';
 import { MAX_LABEL_LENGTH } from './friend';
+import { normalizeName } from './matchKey';
 import { cleanText, exceedsLength, truncateText } from './text';
 
 const MAX_EXPORT_ID_LENGTH = 64;
@@ -33,7 +34,7 @@ const nameSchema = z
   .optional()
   .catch(undefined);
 
-const keywordSchema = z.string().trim().toLowerCase();
+const keywordSchema = z.string().transform(normalizeName);
 
 const itemSchema = z
   .object({
@@ -56,9 +57,10 @@ const envelopeSchema = z.object({
     .transform(
       (label) => truncateText(cleanText(label), MAX_LABEL_LENGTH).trim() || DEFAULT_OWNER_LABEL,
     ),
-  exportedAt: z.iso
-    .datetime({ offset: true })
-    .transform((timestamp) => new Date(timestamp).toISOString())
+  exportedAt: z
+    .string()
+    .pipe(z.coerce.date())
+    .transform((date) => date.toISOString())
     .optional()
     .catch(undefined),
   // Not z.array, which would visit every element before the item limit is checked.
