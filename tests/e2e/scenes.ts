@@ -199,13 +199,13 @@ export async function openScene(page, name) {
   }
 }
 
-/** Resolves once the markup has not changed for 10 frames, so every transition has ended. */
+/** Resolves once the markup has not changed for 20 frames, so every transition has ended. */
 export function waitUntilStill(page) {
   return page.evaluate(async () => {
     let unchangedFrameCount = 0;
     const observer = new MutationObserver(() => (unchangedFrameCount = 0));
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    while (unchangedFrameCount++ < 10) await new Promise(requestAnimationFrame);
+    while (unchangedFrameCount++ < 20) await new Promise(requestAnimationFrame);
     observer.disconnect();
   });
 }

@@ -12,6 +12,7 @@ interface DialogProps {
   illustration?: StateIllustration;
   message?: string;
   onDismiss?: () => void;
+  delayMs?: number;
 }
 
 export function Dialog({
@@ -19,10 +20,11 @@ export function Dialog({
   illustration,
   message,
   onDismiss,
+  delayMs,
   children,
 }: PropsWithChildren<DialogProps>) {
   return (
-    <ModalLayer label={title} alignment="center" onDismiss={onDismiss}>
+    <ModalLayer label={title} alignment="center" onDismiss={onDismiss} delayMs={delayMs}>
       <View className="mb-8 w-[88%] max-w-dialog shrink self-center overflow-hidden rounded-sheet border-dialog border-dialog-border bg-dialog-background">
         <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
           <View className="gap-2 px-6 pb-4 pt-6">

@@ -1,6 +1,11 @@
 import { useEffect, useLayoutEffect, type PropsWithChildren } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissSuccessNotification } from '../../utils/notifications';
@@ -8,10 +13,14 @@ import { OverlayPortal } from './OverlayHost';
 import { useAndroidBack } from './useAndroidBack';
 
 const FADE_DURATION_MS = 160;
+/** iOS passes touches through a view whose opacity is below 0.01. */
+const MIN_TOUCHABLE_OPACITY = 0.02;
 
-function FadeInView({ children }: PropsWithChildren) {
-  const opacity = useSharedValue(0);
-  useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity]);
+function FadeInView({ delayMs, children }: PropsWithChildren<{ delayMs: number }>) {
+  const opacity = useSharedValue(MIN_TOUCHABLE_OPACITY);
+  useEffect(() => {
+    opacity.set(withDelay(delayMs, withTiming(1, { duration: FADE_DURATION_MS })));
+  }, [delayMs, opacity]);
   const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return <Animated.View style={[{ flex: 1 }, style]}>{children}</Animated.View>;
 }
@@ -21,6 +30,8 @@ interface ModalLayerProps {
   alignment: 'center' | 'flex-end';
   /** Called for the scrim, Android Back and the VoiceOver escape gesture. */
   onDismiss?: () => void;
+  /** The layer blocks input at once and becomes visible after this time. */
+  delayMs?: number;
 }
 
 /** The scrim and the modal behavior that dialogs and sheets share. */
@@ -28,6 +39,7 @@ export function ModalLayer({
   label,
   alignment,
   onDismiss,
+  delayMs = 0,
   children,
 }: PropsWithChildren<ModalLayerProps>) {
   const insets = useSafeAreaInsets();
@@ -39,7 +51,7 @@ export function ModalLayer({
 
   return (
     <OverlayPortal>
-      <FadeInView>
+      <FadeInView delayMs={delayMs}>
         <View
           role="dialog"
           aria-modal

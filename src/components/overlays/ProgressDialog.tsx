@@ -8,6 +8,9 @@ import { AppText } from '../theme/AppText';
 import { useTheme } from '../theme/useTheme';
 import { Dialog } from './Dialog';
 
+/** A task that finishes sooner shows no dialog. */
+const APPEARANCE_DELAY_MS = 250;
+
 /** Only its Cancel button stops the task, so a stray tap on the scrim loses no work. */
 export function ProgressDialog({
   title,
@@ -17,7 +20,7 @@ export function ProgressDialog({
 }: ProgressContent) {
   const { colors } = useTheme();
   return (
-    <Dialog title={title}>
+    <Dialog title={title} delayMs={APPEARANCE_DELAY_MS}>
       <View className="min-h-12 justify-center gap-2">
         {totalCount > 1 ? (
           <>

@@ -49,7 +49,12 @@ export function StackNavigator() {
       {isOnboardingDone ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+          {/* The back swipe would slide the form away before it can ask about changes. */}
+          <Stack.Screen
+            name="EntryForm"
+            component={EntryFormScreen}
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
           <Stack.Screen name="FriendCatalog" component={FriendCatalogScreen} />
           {/* The back swipe would compete with the card swipe. */}

@@ -11,7 +11,7 @@ import { notifySuccess } from '../../utils/notifications';
 /** The seven batch actions. The selection survives a declined or failed one. */
 export function useBatchActions(selectedIds: ReadonlySet<string>, onDone: () => void) {
   const { catalogStore, services } = useAppContext();
-  const { requestConfirmation } = useDialogs();
+  const { requestConfirmation, runWithProgress } = useDialogs();
   const confirmAndDelete = useDeleteEntries();
   const { run } = useExclusiveMutation(async (performAction: () => Promise<boolean>) => {
     services.haptics.playSelection();
@@ -19,7 +19,9 @@ export function useBatchActions(selectedIds: ReadonlySet<string>, onDone: () => 
   });
 
   async function updateSelection(fields: Partial<EntryFields>, resultText: string) {
-    const savedChange = await catalogStore.getState().updateEntries([...selectedIds], fields);
+    const savedChange = await runWithProgress({ title: 'Saving', isCancellable: false }, () =>
+      catalogStore.getState().updateEntries([...selectedIds], fields),
+    );
     if (!savedChange) return false;
     notifySuccess(`${formatEntryCount(selectedIds.size)} ${resultText}`, {
       onUndo: () => void savedChange.undo(),
