@@ -9,6 +9,8 @@ const convertToKebabCase = (name: string) =>
 export default {
   content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}', '!./src/**/*.test.*'] },
   presets: [nativewindPreset],
+  // No class uses `dark:`. With the default, "media", NativeWind throws under the dev server.
+  darkMode: 'class',
   theme: {
     // ThemeRoot sets these variables to the light or the dark palette.
     colors: {

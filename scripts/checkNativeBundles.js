@@ -1,5 +1,5 @@
-// Checks the output of `expo export`: one Hermes bundle per platform, within the size limit and
-// without development code.
+// Checks the output of `expo export`: one Hermes bundle per platform, with its styles, within the
+// size limit and without development code.
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -21,6 +21,9 @@ for (const platform of ['ios', 'android']) {
   }
   if (!sources.includes('/App.tsx')) {
     throw new Error(`The ${platform} source map does not list /App.tsx`);
+  }
+  if (!bundle.includes('--surfaceRaised')) {
+    throw new Error(`The ${platform} bundle lacks the compiled NativeWind rules`);
   }
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
   if (developmentSources.length > 0) {
