@@ -77,7 +77,12 @@ module.exports = defineConfig([
     files: ['**/*.js', 'tests/**', 'benchmarks/**', '*.config.ts'],
     languageOptions: { globals: globals.node },
   },
-  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  {
+    files: TEST_FILES,
+    languageOptions: { globals: globals.jest },
+    // A jest.mock factory cannot use an import.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: SOURCE_FILES,
     ignores: TEST_FILES,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createCatalog } from '../src/domain/catalog';
 import { resolveFriendItems } from '../src/domain/effectiveVerdict';

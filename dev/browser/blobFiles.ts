@@ -33,6 +33,6 @@ export const temporaryFiles: TemporaryFiles = {
   write: async (fileName, content) => createBlobUri(new File([content], fileName)),
   remove: async (uri) => revokeBlobUri(uri),
   // Object URLs end with the page, so nothing is left to delete.
-  removeLeftovers: async () => {},
+  removeStaleFiles: async () => {},
   clear: async () => {},
 };

@@ -37,10 +37,10 @@ export interface TemporaryFiles {
   readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Writes `content` to the cache under exactly `fileName` and returns its URI. */
   write(fileName: string, content: string | Uint8Array<ArrayBuffer>): Promise<string>;
-  /** Deletes a cached file. Never rejects: a leftover is removed at the next launch. */
+  /** Deletes a cached file. Never rejects: the next launch removes what remains. */
   remove(uri: string): Promise<void>;
   /** Deletes exported, captured and intermediate files. Keeps a pending camera result. */
-  removeLeftovers(): Promise<void>;
+  removeStaleFiles(): Promise<void>;
   /** Deletes every cached file that can hold user data, image caches included. */
   clear(): Promise<void>;
 }

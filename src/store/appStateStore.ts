@@ -15,13 +15,13 @@ export function createAppStateStore(
   initialAppState: AppState,
 ) {
   return createStore<AppStateState>()((set) => {
-    const commit = createOptimisticCommit(initialAppState, writeQueue, (appState) =>
+    const commitMutation = createOptimisticCommit(initialAppState, writeQueue, (appState) =>
       set({ appState }),
     );
     return {
       appState: initialAppState,
       updateAppState: (fields) =>
-        commit((previous) => {
+        commitMutation((previous) => {
           const state = { ...previous, ...fields };
           return { state, persist: () => repository.writeAppState(state) };
         }),

@@ -31,13 +31,13 @@ export function createCatalogStore(
 ) {
   return createStore<CatalogState>()((set, get) => {
     const initialCatalog = createCatalog(entries);
-    const commit = createOptimisticCommit(initialCatalog, writeQueue, (catalog) =>
+    const commitMutation = createOptimisticCommit(initialCatalog, writeQueue, (catalog) =>
       set({ catalog }),
     );
 
     async function commitChange(change: CatalogChange): Promise<SavedChange | null> {
       let inverse: CatalogChange = {};
-      const isSaved = await commit((catalog) => {
+      const isSaved = await commitMutation((catalog) => {
         const applied = applyCatalogChange(catalog, change);
         return {
           state: applied.catalog,
@@ -73,10 +73,10 @@ export function createCatalogStore(
 
       async mergeItems(items, task) {
         const existingEntries = assignExistingEntries(get().catalog, items);
-        let copiedItems = null as MergeItem[] | null;
-        await writeQueue.enqueue(async () => {
-          copiedItems = await copyMergePhotos(services, items, existingEntries, task);
-        });
+        // In the queue, the copies precede a deletion of the friend that follows at once.
+        const copiedItems = await writeQueue.enqueueTask(() =>
+          copyMergePhotos(services, items, existingEntries, task),
+        );
         if (copiedItems === null) return null;
         const timestamp = new Date().toISOString();
         return commitChange(

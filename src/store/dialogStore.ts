@@ -3,6 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { TaskControl } from '../services/transfer/task';
 import type { DialogContent, ProgressContent } from '../utils/dialogContent';
 
+/** Rendering the dialog for each of 1,000 photos would slow the task itself. */
+const MIN_PROGRESS_INTERVAL_MS = 150;
+
 export interface DialogRequest {
   content: DialogContent;
   respond(isConfirmed: boolean): void;
@@ -49,12 +52,17 @@ export function createDialogStore() {
       const controller = new AbortController();
       const onCancel = isCancellable ? () => controller.abort() : undefined;
       set({ tasks: [...get().tasks, { id, title, onCancel }] });
-      const reportProgress = (completedCount: number, totalCount: number) =>
+      let lastReportTimeMs = -Infinity;
+      const reportProgress = (completedCount: number, totalCount: number) => {
+        if (performance.now() - lastReportTimeMs < MIN_PROGRESS_INTERVAL_MS) return;
+        lastReportTimeMs = performance.now();
+
         set({
           tasks: get().tasks.map((task) =>
             task.id === id ? { ...task, completedCount, totalCount } : task,
           ),
         });
+      };
       try {
         return await run({ signal: controller.signal, reportProgress });
       } finally {

@@ -21,13 +21,13 @@ export function createEntryDraftStore(
     saveDraft(entryId, values) {
       const draft = { entryId, values, savedAt: new Date().toISOString() };
       set({ draft });
-      return writeQueue.enqueue(() => repository.writeEntryDraft(draft));
+      return writeQueue.enqueueWrite(() => repository.writeEntryDraft(draft));
     },
 
     async removeDraft() {
       if (get().draft === null) return true;
       set({ draft: null });
-      return writeQueue.enqueue(repository.removeEntryDraft);
+      return writeQueue.enqueueWrite(repository.removeEntryDraft);
     },
   }));
 }

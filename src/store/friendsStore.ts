@@ -35,7 +35,7 @@ export function createFriendsStore(
     const initialFriends: readonly Friend[] = [...storedFriends].sort((first, second) =>
       compareText(second.record.importedAt, first.record.importedAt),
     );
-    const commit = createOptimisticCommit(initialFriends, writeQueue, (friends) =>
+    const commitMutation = createOptimisticCommit(initialFriends, writeQueue, (friends) =>
       set({ friends }),
     );
 
@@ -48,7 +48,7 @@ export function createFriendsStore(
       friendId: string,
       getFields: (record: FriendRecord) => Partial<FriendRecord>,
     ): Promise<boolean> {
-      return commit((friends) => {
+      return commitMutation((friends) => {
         const friend = friends.find(({ record }) => record.id === friendId);
         if (!friend) return skipTransition(friends);
         const record = { ...friend.record, ...getFields(friend.record) };
@@ -74,7 +74,7 @@ export function createFriendsStore(
           myVerdicts: {},
         };
         const incoming = createFriend(record, items);
-        const areItemsSaved = await writeQueue.enqueue(() =>
+        const areItemsSaved = await writeQueue.enqueueWrite(() =>
           repository.writeFriendItems(record.importId, items),
         );
         if (!areItemsSaved) {
@@ -83,7 +83,7 @@ export function createFriendsStore(
         }
         // If this write fails, the next launch removes the items and photos. Removing them now is
         // unsafe: iOS keeps a rejected value in memory and can persist it with the next write.
-        return commit((friends) => {
+        return commitMutation((friends) => {
           const previous = friends.find((friend) => friend.record.exportId === exportId);
           const friend = previous ? carryOverRatings(previous, incoming) : incoming;
           return {
@@ -113,7 +113,7 @@ export function createFriendsStore(
         })),
 
       deleteFriend: (friendId) =>
-        commit((friends) => {
+        commitMutation((friends) => {
           const friend = friends.find(({ record }) => record.id === friendId);
           if (!friend) return skipTransition(friends);
           return {

@@ -4,9 +4,9 @@ import { createWriteQueue } from './writeQueue';
 function createListState() {
   const list = { visible: [], writes: [], errors: [] };
   const writeQueue = createWriteQueue((error) => list.errors.push(error));
-  const commit = createOptimisticCommit([], writeQueue, (state) => (list.visible = state));
+  const commitMutation = createOptimisticCommit([], writeQueue, (state) => (list.visible = state));
   list.appendValue = (value, waitForDisk = async () => {}) =>
-    commit((previous) => {
+    commitMutation((previous) => {
       const state = [...previous, value];
       return { state, persist: () => waitForDisk().then(() => list.writes.push(state)) };
     });

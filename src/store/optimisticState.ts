@@ -13,7 +13,7 @@ export function skipTransition<State>(state: State): Transition<State> {
 }
 
 /**
- * Returns a `commit` function that publishes a mutation at once and persists it in order.
+ * Returns a function that publishes a mutation at once and persists it in order.
  * When a write fails, the mutations behind it are replayed on the last persisted state, so the
  * failed change reaches neither the screen nor a later write.
  */
@@ -38,7 +38,7 @@ export function createOptimisticCommit<State>(
     const currentState = pendingChanges.at(-1)?.transition.state ?? persistedState;
     const change = { mutation, transition: mutation(currentState) };
     pendingChanges.push(change);
-    const result = writeQueue.enqueue(async () => {
+    const result = writeQueue.enqueueWrite(async () => {
       try {
         await change.transition.persist();
         persistedState = change.transition.state;

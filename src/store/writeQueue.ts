@@ -1,21 +1,23 @@
-export interface WriteQueue {
-  /** Runs `write` after every earlier write. Resolves to false, after reporting, if it rejects. */
-  enqueue(write: () => Promise<void>): Promise<boolean>;
-}
+export type WriteQueue = ReturnType<typeof createWriteQueue>;
 
-export function createWriteQueue(onWriteError: (error: unknown) => void): WriteQueue {
-  let lastWrite: Promise<unknown> = Promise.resolve();
-  return {
-    enqueue(write) {
-      const result = lastWrite.then(write).then(
-        () => true,
-        (error: unknown) => {
-          onWriteError(error);
-          return false;
-        },
-      );
-      lastWrite = result;
-      return result;
-    },
-  };
+/** Runs writes one after another and passes each failure to `onWriteError`. */
+export function createWriteQueue(onWriteError: (error: unknown) => void) {
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  /** Resolves to the result of `runTask`, or to null when it rejects. */
+  function enqueueTask<Result>(runTask: () => Promise<Result>): Promise<Result | null> {
+    const result = lastTask.then(runTask).catch((error: unknown) => {
+      onWriteError(error);
+      return null;
+    });
+    lastTask = result;
+    return result;
+  }
+
+  /** Resolves to whether `write` succeeded. */
+  async function enqueueWrite(write: () => Promise<void>): Promise<boolean> {
+    return (await enqueueTask(() => write().then(() => true))) ?? false;
+  }
+
+  return { enqueueTask, enqueueWrite };
 }

@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { test } from './appActions';
-import { openScene, SCENES, waitUntilStill } from './scenes';
+import { openScene, SCENES, waitUntilStable } from './scenes';
 
 for (const sceneName of Object.keys(SCENES)) {
   test(`${sceneName} has no serious or critical axe violation`, async ({ page }) => {
@@ -10,7 +10,7 @@ for (const sceneName of Object.keys(SCENES)) {
 
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
-      await waitUntilStill(page);
+      await waitUntilStable(page);
       const { violations } = await new AxeBuilder({ page }).analyze();
 
       const findings = violations

@@ -42,12 +42,20 @@ const changeRecords =
       [methodName, values],
     );
 
-const failWrites = (page) =>
-  page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('The disk is full', 'QuotaExceededError');
-    };
-  });
+/** Runs in the page. */
+function makeWritesThrow() {
+  IDBObjectStore.prototype.put = () => {
+    throw new DOMException('The disk is full', 'QuotaExceededError');
+  };
+}
+
+/** Steps that launch a fresh install with `script` running before the app. */
+const relaunchWithScript = (script) => [
+  waitForText('Sushi'),
+  changeRecords('clear'),
+  (page) => page.addInitScript(script),
+  reloadPage,
+];
 
 async function likeAllStarters(page) {
   for (let index = 0; index < 50; index++) await pressButtons(page, 'Like');
@@ -171,7 +179,20 @@ export const SCENES = {
   'settings-clear': [DEMO, 'Settings', 'Clear all data'],
   privacy: [DEMO, 'Settings', 'Privacy'],
   licenses: [DEMO, 'Settings', 'Licenses'],
-  'write-failed': [DEMO, /^Sushi/, failWrites, selectOption('radio', 'Skip')],
+  'write-failed': [
+    DEMO,
+    /^Sushi/,
+    (page) => page.evaluate(makeWritesThrow),
+    selectOption('radio', 'Skip'),
+  ],
+  launch: [
+    '',
+    ...relaunchWithScript(() =>
+      Object.defineProperty(IDBTransaction.prototype, 'oncomplete', { set() {} }),
+    ),
+    (page) => page.getByLabel('Opening your catalog').waitFor(),
+  ],
+  'launch-failed': ['', ...relaunchWithScript(makeWritesThrow), waitForText('Retry')],
   'launch-newer-version': [
     DEMO,
     waitForText('Sushi'),
@@ -200,7 +221,7 @@ export async function openScene(page, name) {
 }
 
 /** Resolves once the markup has not changed for 20 frames, so every transition has ended. */
-export function waitUntilStill(page) {
+export function waitUntilStable(page) {
   return page.evaluate(async () => {
     let unchangedFrameCount = 0;
     const observer = new MutationObserver(() => (unchangedFrameCount = 0));

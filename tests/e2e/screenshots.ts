@@ -1,5 +1,5 @@
 import { test } from './appActions';
-import { openScene, SCENES, waitUntilStill } from './scenes';
+import { openScene, SCENES, waitUntilStable } from './scenes';
 
 const DEVICES = [
   { name: '390x844', width: 390, height: 844, insets: { top: 47, bottom: 34 } },
@@ -47,7 +47,7 @@ for (const { name: deviceName, width, height, insets, fontScale } of DEVICES) {
         await openScene(page, sceneName);
         for (const colorScheme of ['light', 'dark']) {
           await page.emulateMedia({ colorScheme });
-          await waitUntilStill(page);
+          await waitUntilStable(page);
           await page.screenshot({
             path: `screenshots/${deviceName}-${colorScheme}/${sceneName}.png`,
           });

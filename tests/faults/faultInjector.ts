@@ -1,7 +1,7 @@
 const OPERATIONS = {
   storage: ['getAllKeys', 'multiGet', 'multiSet', 'multiRemove'],
   photoFiles: ['listPaths', 'copyFrom', 'remove'],
-  temporaryFiles: ['consumeDocument', 'write', 'remove', 'removeLeftovers', 'clear'],
+  temporaryFiles: ['consumeDocument', 'write', 'remove', 'removeStaleFiles', 'clear'],
   imageProcessor: ['convertToJpeg'],
 };
 const SPACE_CONSUMING_METHODS = [

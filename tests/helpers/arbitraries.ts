@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CATEGORIES, OPINIONS, VERDICTS } from '../../src/domain/entry';
 import { cleanText } from '../../src/domain/text';

@@ -43,7 +43,7 @@ export function createInMemoryFiles(device) {
       readBytes: async (uri) => new Uint8Array(readFile(uri)),
       write: async (fileName, content) => writeCacheFile(fileName, content),
       remove: async (uri) => void device.cache.delete(uri),
-      removeLeftovers: async () => device.cache.clear(),
+      removeStaleFiles: async () => device.cache.clear(),
       clear: async () => device.cache.clear(),
     },
     imageProcessor: {

@@ -3,6 +3,8 @@
  * asynchronous, a copy needs an existing directory and a free path, deleting an absent item throws,
  * and a content:// URI reports no size.
  */
+import { TextDecoder } from 'node:util';
+
 import { Platform } from 'react-native';
 
 export const files = new Map();
@@ -49,7 +51,7 @@ export class File {
   }
 
   async text() {
-    const decoder = new (require('node:util').TextDecoder)('utf-8', {
+    const decoder = new TextDecoder('utf-8', {
       fatal: Platform.OS === 'ios',
       ignoreBOM: true,
     });

@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PRESET_BACKGROUNDS, type ImageBackground } from '../../constants/imageBackgrounds';
-import { SCREEN_MARGIN } from '../../constants/layout';
 import { Touchable } from '../buttons/Touchable';
+import { RadioStrip } from '../inputs/RadioStrip';
 import { Icon } from '../theme/Icon';
 
 interface SwatchProps {
@@ -38,43 +38,32 @@ interface BackgroundPickerProps {
 
 export function BackgroundPicker({ value, onChange, onChoosePhoto }: BackgroundPickerProps) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -SCREEN_MARGIN }}
-    >
-      <View role="radiogroup" aria-label="Background" className="flex-row px-4">
+    <RadioStrip label="Background" className="px-4">
+      <Swatch label="Photo background" isSelected={value.type === 'photo'} onPress={onChoosePhoto}>
+        {value.type === 'photo' ? (
+          <Image
+            accessibilityLabel=""
+            source={{ uri: value.uri }}
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Icon name="image" color="likeText" />
+        )}
+      </Swatch>
+      {PRESET_BACKGROUNDS.map((preset) => (
         <Swatch
-          label="Photo background"
-          isSelected={value.type === 'photo'}
-          onPress={onChoosePhoto}
+          key={preset.name}
+          label={`${preset.name} ${preset.type}`}
+          isSelected={preset === value}
+          onPress={() => onChange(preset)}
         >
-          {value.type === 'photo' ? (
-            <Image
-              accessibilityLabel=""
-              source={{ uri: value.uri }}
-              cachePolicy="memory"
-              style={StyleSheet.absoluteFill}
-            />
-          ) : (
-            <Icon name="image" color="likeText" />
-          )}
+          <LinearGradient
+            colors={[preset.topColor, preset.bottomColor]}
+            style={StyleSheet.absoluteFill}
+          />
         </Swatch>
-        {PRESET_BACKGROUNDS.map((preset) => (
-          <Swatch
-            key={preset.name}
-            label={`${preset.name} ${preset.type}`}
-            isSelected={preset === value}
-            onPress={() => onChange(preset)}
-          >
-            <LinearGradient
-              colors={[preset.topColor, preset.bottomColor]}
-              style={StyleSheet.absoluteFill}
-            />
-          </Swatch>
-        ))}
-      </View>
-    </ScrollView>
+      ))}
+    </RadioStrip>
   );
 }

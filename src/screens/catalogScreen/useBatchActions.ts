@@ -13,7 +13,7 @@ export function useBatchActions(selectedIds: ReadonlySet<string>, onDone: () => 
   const { catalogStore, services } = useAppContext();
   const { requestConfirmation, runWithProgress } = useDialogs();
   const confirmAndDelete = useDeleteEntries();
-  const { run } = useExclusiveMutation(async (performAction: () => Promise<boolean>) => {
+  const batchAction = useExclusiveMutation(async (performAction: () => Promise<boolean>) => {
     services.haptics.playSelection();
     if (await performAction()) onDone();
   });
@@ -45,11 +45,12 @@ export function useBatchActions(selectedIds: ReadonlySet<string>, onDone: () => 
 
   return {
     setVerdict: (verdict: Rating) =>
-      run(() => updateSelection({ verdict }, `set to ${RATING_LABELS[verdict]}`)),
+      batchAction.run(() => updateSelection({ verdict }, `set to ${RATING_LABELS[verdict]}`)),
     setCategory: (category: Category) =>
-      run(() => updateSelection({ category }, `moved to ${CATEGORY_LABELS[category]}`)),
-    markPrivate: () => run(() => updateSelection({ isPrivate: true }, 'marked Private')),
-    markPublic: () => run(confirmAndMarkPublic),
-    deleteSelection: () => run(() => confirmAndDelete([...selectedIds])),
+      batchAction.run(() => updateSelection({ category }, `moved to ${CATEGORY_LABELS[category]}`)),
+    markPrivate: () =>
+      batchAction.run(() => updateSelection({ isPrivate: true }, 'marked Private')),
+    markPublic: () => batchAction.run(confirmAndMarkPublic),
+    deleteSelection: () => batchAction.run(() => confirmAndDelete([...selectedIds])),
   };
 }

@@ -5,15 +5,13 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { FriendItemRow } from '../../components/lists/FriendItemRow';
-import { ItemList } from '../../components/lists/ItemList';
-import { ItemRatingSheet } from '../../components/overlays/ItemRatingSheet';
+import { FriendItemList } from '../../components/lists/FriendItemList';
 import { AppText } from '../../components/theme/AppText';
 import { useFriendsSelector } from '../../context/AppContext';
 import { PAIR_GROUPS, computeCompatibility, type PairGroup } from '../../domain/compatibility';
 import { useFriend } from '../../hooks/useFriend';
-import { useFriendItemEditor } from '../../hooks/useFriendItemEditor';
 import { useGetPhotoUri } from '../../hooks/useGetPhotoUri';
+import { useRateItem } from '../../hooks/useRateItem';
 import type { StackProps } from '../../navigation/routes';
 import { formatNumber } from '../../utils/format';
 import { NoScoreCard } from './NoScoreCard';
@@ -30,9 +28,7 @@ export function CompareResultScreen({ navigation, route }: StackProps<'CompareRe
   const { record, items } = useFriend(friendId);
   const getPhotoUri = useGetPhotoUri();
   const recordComparison = useFriendsSelector((state) => state.recordComparison);
-  const { openItem, sheetProps } = useFriendItemEditor(friendId, (entryId) =>
-    navigation.navigate('EntryDetail', { entryId }),
-  );
+  const rateItem = useRateItem(friendId);
   const compatibility = useMemo(() => computeCompatibility(items), [items]);
   const { score, comparableCount } = compatibility;
   const [group, setGroup] = useState<PairGroup>('sharedLikes');
@@ -76,29 +72,24 @@ export function CompareResultScreen({ navigation, route }: StackProps<'CompareRe
         )
       }
     >
-      <ItemList
-        data={compatibility[group]}
-        renderItem={({ item }) => (
-          <FriendItemRow
-            item={item}
-            friendLabel={record.label}
-            photoUri={getPhotoUri(item)}
-            onPress={() => openItem(item)}
-          />
-        )}
-        ListHeaderComponent={
+      <FriendItemList
+        items={compatibility[group]}
+        friendLabel={record.label}
+        getPhotoUri={getPhotoUri}
+        onOpenEntry={(entryId) => navigation.navigate('EntryDetail', { entryId })}
+        onRate={rateItem}
+        header={
           <View className="gap-3 pb-3">
             {summary}
             <SegmentedControl segments={segments} value={group} onChange={setGroup} />
           </View>
         }
-        ListEmptyComponent={
+        emptyState={
           <AppText color="textMuted" className="py-6 text-center">
             {GROUP_TEXTS[group].emptyMessage}
           </AppText>
         }
       />
-      {sheetProps && <ItemRatingSheet {...sheetProps} />}
     </Screen>
   );
 }

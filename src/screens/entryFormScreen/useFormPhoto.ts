@@ -45,7 +45,7 @@ export function useFormPhoto({
     return result;
   }
 
-  const { run, isPending } = useExclusiveMutation(async (source: PhotoSource | 'pending') => {
+  const photoAddition = useExclusiveMutation(async (source: PhotoSource | 'pending') => {
     const result = await pickPhoto(source);
     if (result.status !== 'picked') return;
     const photoPath = await storePhoto(services, result.uri, 'entry');
@@ -57,7 +57,7 @@ export function useFormPhoto({
   }, "The photo couldn't be added. Check your free space and try again.");
 
   const recoverPendingPhoto = useEffectEvent(() => {
-    if (isRecoveredDraft) run('pending');
+    if (isRecoveredDraft) photoAddition.run('pending');
   });
   useEffect(() => recoverPendingPhoto(), []);
 
@@ -70,5 +70,10 @@ export function useFormPhoto({
     await discardPhotos(services, unusedPaths);
   }
 
-  return { addPhoto: (source: PhotoSource) => run(source), isPending, deniedSource, releaseDraft };
+  return {
+    addPhoto: (source: PhotoSource) => photoAddition.run(source),
+    isPending: photoAddition.isPending,
+    deniedSource,
+    releaseDraft,
+  };
 }

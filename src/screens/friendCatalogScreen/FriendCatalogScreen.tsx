@@ -4,14 +4,12 @@ import { View } from 'react-native';
 import { SearchField } from '../../components/inputs/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { FriendItemRow } from '../../components/lists/FriendItemRow';
-import { ItemList } from '../../components/lists/ItemList';
+import { FriendItemList } from '../../components/lists/FriendItemList';
 import { NoMatches } from '../../components/lists/NoMatches';
-import { ItemRatingSheet } from '../../components/overlays/ItemRatingSheet';
 import { searchList } from '../../domain/catalogQuery';
 import { useFriend } from '../../hooks/useFriend';
-import { useFriendItemEditor } from '../../hooks/useFriendItemEditor';
 import { useGetPhotoUri } from '../../hooks/useGetPhotoUri';
+import { useRateItem } from '../../hooks/useRateItem';
 import type { StackProps } from '../../navigation/routes';
 import { FriendMenu } from './FriendMenu';
 import { FriendSummary } from './FriendSummary';
@@ -20,9 +18,7 @@ export function FriendCatalogScreen({ navigation, route }: StackProps<'FriendCat
   const { friendId } = route.params;
   const { record, items, nameIndex } = useFriend(friendId);
   const getPhotoUri = useGetPhotoUri();
-  const { openItem, sheetProps } = useFriendItemEditor(friendId, (entryId) =>
-    navigation.navigate('EntryDetail', { entryId }),
-  );
+  const rateItem = useRateItem(friendId);
   const [searchText, setSearchText] = useState('');
   const visibleItems = useMemo(
     () => searchList({ items, nameIndex }, searchText),
@@ -38,18 +34,14 @@ export function FriendCatalogScreen({ navigation, route }: StackProps<'FriendCat
         </ScreenHeader>
       }
     >
-      <ItemList
-        data={visibleItems}
+      <FriendItemList
+        items={visibleItems}
         scrollResetKey={searchText}
-        renderItem={({ item }) => (
-          <FriendItemRow
-            item={item}
-            friendLabel={record.label}
-            photoUri={getPhotoUri(item)}
-            onPress={() => openItem(item)}
-          />
-        )}
-        ListHeaderComponent={
+        friendLabel={record.label}
+        getPhotoUri={getPhotoUri}
+        onOpenEntry={(entryId) => navigation.navigate('EntryDetail', { entryId })}
+        onRate={rateItem}
+        header={
           <View className="gap-3 pb-3">
             <FriendSummary
               record={record}
@@ -60,9 +52,8 @@ export function FriendCatalogScreen({ navigation, route }: StackProps<'FriendCat
             <SearchField searchText={searchText} onChange={setSearchText} />
           </View>
         }
-        ListEmptyComponent={<NoMatches onReset={() => setSearchText('')} />}
+        emptyState={<NoMatches onReset={() => setSearchText('')} />}
       />
-      {sheetProps && <ItemRatingSheet {...sheetProps} />}
     </Screen>
   );
 }

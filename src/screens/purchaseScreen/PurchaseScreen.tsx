@@ -17,7 +17,8 @@ import { Benefits } from './Benefits';
 export function PurchaseScreen({ navigation }: StackProps<'Purchase'>) {
   const isUnlocked = usePurchaseSelector(({ purchase }) => purchase !== null);
   const product = useProduct();
-  const { run, dismiss, isPending, result } = usePurchase();
+  const request = usePurchase();
+  const { isPending, result } = request;
 
   // Driven by the stored record, so a confirmation that arrives after Cancel also closes this.
   useEffect(() => {
@@ -35,13 +36,13 @@ export function PurchaseScreen({ navigation }: StackProps<'Purchase'>) {
       <PillButton
         label={isPending ? 'Waiting for the store' : buyLabel}
         isBusy={isPending}
-        onPress={() => run('buy')}
+        onPress={() => request.run('buy')}
       />
       <View className="-mt-1">
         {isPending ? (
-          <TextButton label="Cancel" onPress={dismiss} />
+          <TextButton label="Cancel" onPress={request.dismiss} />
         ) : (
-          <TextButton label="Restore" onPress={() => run('restore')} />
+          <TextButton label="Restore" onPress={() => request.run('restore')} />
         )}
       </View>
     </View>

@@ -4,6 +4,7 @@ import { useAppContext } from '../../context/AppContext';
 import type { ResolvedItem } from '../../domain/effectiveVerdict';
 import type { Rating } from '../../domain/entry';
 import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
+import { useRateItem } from '../../hooks/useRateItem';
 import type { SavedChange } from '../../store/catalogStore';
 
 interface RatingStep {
@@ -14,14 +15,13 @@ interface RatingStep {
 
 /** Rates a friend's items and undoes those ratings, latest first. */
 export function useRatingHistory(friendId: string) {
-  const { catalogStore, friendsStore, services } = useAppContext();
-  const { rateItem } = friendsStore.getState();
+  const { catalogStore, friendsStore } = useAppContext();
+  const rateItem = useRateItem(friendId);
   const [steps, setSteps] = useState<readonly RatingStep[]>([]);
   const lastStep = steps.at(-1);
 
   function addRating(item: ResolvedItem, verdict: Rating, shouldAddToCatalog: boolean): void {
-    services.haptics.playSelection();
-    const catalogChange = rateItem(friendId, item.id, verdict).then((isSaved) => {
+    const catalogChange = rateItem(item.id, verdict).then((isSaved) => {
       if (!isSaved) setSteps((previous) => previous.filter((other) => other !== step));
       if (!isSaved || !shouldAddToCatalog) return null;
       return catalogStore.getState().mergeItems([{ ...item, verdict }]);
@@ -33,7 +33,7 @@ export function useRatingHistory(friendId: string) {
   const undoing = useExclusiveMutation(async (step: RatingStep) => {
     const catalogChange = await step.catalogChange;
     if (catalogChange && !(await catalogChange.undo())) return;
-    if (!(await rateItem(friendId, step.itemId, 'unrated'))) return;
+    if (!(await friendsStore.getState().rateItem(friendId, step.itemId, 'unrated'))) return;
     setSteps((previous) => previous.filter((other) => other !== step));
   });
 

@@ -115,7 +115,7 @@ describe('temporaryFiles', () => {
     await temporaryFiles.write('Lin.tastecat', '{}');
     addFile(pendingCameraUri, 'photo');
 
-    await temporaryFiles.removeLeftovers();
+    await temporaryFiles.removeStaleFiles();
 
     expect([...files.keys()]).toEqual([pendingCameraUri]);
   });

@@ -5,7 +5,7 @@ import { ignoreFailure } from '../../utils/ignoreFailure';
 import type { TemporaryFiles, TextReadResult } from '../types';
 
 const WORKING_DIRECTORY_NAME = 'tastecat';
-const LEFTOVER_DIRECTORY_NAMES = [WORKING_DIRECTORY_NAME, 'ImageManipulator', 'DocumentPicker'];
+const STALE_DIRECTORY_NAMES = [WORKING_DIRECTORY_NAME, 'ImageManipulator', 'DocumentPicker'];
 const PICKED_PHOTO_DIRECTORY_NAME = 'ImagePicker';
 const IMAGE_FILE_NAME = /\.(jpe?g|png|heic|webp|gif|tiff?|bmp|avif)$/i;
 
@@ -69,12 +69,12 @@ export const temporaryFiles: TemporaryFiles = {
 
   remove: (uri) => ignoreFailure(deleteTemporaryFile(uri)),
 
-  async removeLeftovers() {
-    for (const name of LEFTOVER_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
+  async removeStaleFiles() {
+    for (const name of STALE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
   },
 
   async clear() {
-    await temporaryFiles.removeLeftovers();
+    await temporaryFiles.removeStaleFiles();
     deleteIfPresent(new Directory(Paths.cache, PICKED_PHOTO_DIRECTORY_NAME));
     // expo-image-picker can write to the cache root, which also holds directories that iOS owns.
     const pickedPhotos = Paths.cache.list().filter((item) => IMAGE_FILE_NAME.test(item.name));

@@ -113,7 +113,7 @@ export async function openStorage(
     return seedStorage(services, []);
   }
 
-  await ignoreFailure(services.temporaryFiles.removeLeftovers());
+  await ignoreFailure(services.temporaryFiles.removeStaleFiles());
   const photoPaths = await services.photoFiles.listPaths();
 
   if (records.keys.length === 0) {
