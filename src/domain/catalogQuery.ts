@@ -1,4 +1,3 @@
-import type { Catalog } from './catalog';
 import type { Category, Entry, Names, Verdict } from './entry';
 import { getNameOrder, listSearchKeys, type IndexedList } from './nameIndex';
 import { createSearchPredicate } from './searchKeys';
@@ -39,7 +38,7 @@ export function searchList<Item extends Names & { id: string }>(
   return indexes.map((index) => items[index]!);
 }
 
-export function queryCatalog(catalog: Catalog, query: CatalogQuery): readonly Entry[] {
+export function queryCatalog(catalog: IndexedList<Entry>, query: CatalogQuery): readonly Entry[] {
   const { filter, category } = query;
   let entries = searchList(catalog, query.searchText, query.sortOrder);
   if (filter === 'private') entries = entries.filter((entry) => entry.isPrivate);

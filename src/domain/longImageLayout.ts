@@ -7,7 +7,7 @@ import {
 
 export const IMAGE_WIDTH_PX = 1_080;
 /** iOS captures a blank image from about 8,192 px. */
-export const MAX_SLICE_HEIGHT_PX = 8_000;
+const MAX_SLICE_HEIGHT_PX = 8_000;
 export const IMAGE_MARGIN_PX = 44;
 export const PANEL_PADDING_PX = 40;
 

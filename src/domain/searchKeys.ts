@@ -2,8 +2,8 @@ import { pinyin } from 'pinyin-pro';
 
 import type { Names } from './entry';
 import { normalizeName } from './matchKey';
+import { containsChinese } from './text';
 
-const HAN_CHARACTER = /[\u3007\u3400-\u9fff]/;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const WORD_SEPARATORS = /[\s'·.,:;!?()、。-]+/g;
 
@@ -23,7 +23,7 @@ function foldText(text: string): string {
 
 /** Splits a name into pinyin syllables and the words between them, with ü spelled v. */
 function convertToSyllables(foldedName: string): string[] {
-  if (!HAN_CHARACTER.test(foldedName)) return [];
+  if (!containsChinese(foldedName)) return [];
   return pinyin(foldedName, { toneType: 'none', nonZh: 'consecutive', v: true })
     .split(WORD_SEPARATORS)
     .filter((syllable) => syllable !== '');

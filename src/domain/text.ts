@@ -6,7 +6,11 @@ export function cleanText(text: string): string {
   return text.replace(UNPRINTABLE_RUN, ' ').trim();
 }
 
-export function countCodePoints(text: string): number {
+export function containsChinese(text: string): boolean {
+  return /[\u3007\u3400-\u9fff]/.test(text);
+}
+
+function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 

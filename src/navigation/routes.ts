@@ -11,8 +11,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** `entryId` names an existing entry, or the new entry of a recovered draft. */
-  EntryForm: { entryId: string } | undefined;
+  /** `entryId` names an existing entry or a recovered draft. `name` prefills a new entry. */
+  EntryForm: { entryId?: string; name?: string } | undefined;
   EntryDetail: { entryId: string };
   FriendCatalog: { friendId: string };
   RateFriendItems: { friendId: string };

@@ -10,7 +10,7 @@ const HIDDEN = { includeHiddenElements: true };
 const findCaptureStage = () => screen.queryByTestId('capture-stage', HIDDEN);
 const findHostElements = (root, type) => root.findAll((element) => element.type === type);
 
-export function getTextContent(element) {
+function getTextContent(element) {
   return element.children
     .map((child) => (typeof child === 'string' ? child : getTextContent(child)))
     .join('');

@@ -1,7 +1,11 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
 import { PillButton } from '../buttons/PillButton';
 import { StateMessage } from '../layout/StateMessage';
 
-export function NoMatches({ onReset }: { onReset: () => void }) {
+/** The children are further actions. */
+export function NoMatches({ onReset, children }: PropsWithChildren<{ onReset: () => void }>) {
   return (
     <StateMessage
       isSmall
@@ -9,7 +13,10 @@ export function NoMatches({ onReset }: { onReset: () => void }) {
       title="No matches"
       message="Try a shorter search, pinyin or another filter."
     >
-      <PillButton isSmall variant="secondary" label="Show everything" onPress={onReset} />
+      <View className="gap-2">
+        {children}
+        <PillButton isSmall variant="secondary" label="Show everything" onPress={onReset} />
+      </View>
     </StateMessage>
   );
 }

@@ -3,30 +3,27 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 
 import { PillButton } from '../../components/buttons/PillButton';
-import { RoundButton } from '../../components/buttons/RoundButton';
-import { TextButton } from '../../components/buttons/TextButton';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { StateMessage } from '../../components/layout/StateMessage';
 import { EntryRow } from '../../components/lists/EntryRow';
 import { ItemList } from '../../components/lists/ItemList';
 import { NoMatches } from '../../components/lists/NoMatches';
 import { useCatalogQuerySelector, useCatalogSelector, useServices } from '../../context/AppContext';
-import { DEFAULT_QUERY, queryCatalog } from '../../domain/catalogQuery';
+import { queryCatalog } from '../../domain/catalogQuery';
 import type { Entry } from '../../domain/entry';
 import { useGetPhotoUri } from '../../hooks/useGetPhotoUri';
 import type { TabProps } from '../../navigation/routes';
-import { formatNumber } from '../../utils/format';
 import { BatchActionBar } from './BatchActionBar';
 import { CatalogControls } from './CatalogControls';
+import { CatalogHeader } from './CatalogHeader';
 import { CatalogSummary } from './CatalogSummary';
+import { EmptyCatalog } from './EmptyCatalog';
 import { useBatchSelection } from './useBatchSelection';
 
 export function CatalogScreen({ navigation }: TabProps<'Catalog'>) {
   const { haptics } = useServices();
   const getPhotoUri = useGetPhotoUri();
   const catalog = useCatalogSelector((state) => state.catalog);
-  const { query, updateQuery } = useCatalogQuerySelector((state) => state);
+  const { query, updateQuery, clearFilters } = useCatalogQuerySelector((state) => state);
   const visibleEntries = useMemo(() => queryCatalog(catalog, query), [catalog, query]);
   const { selectedIds, toggleEntry, ...batch } = useBatchSelection(visibleEntries);
   const isBatchMode = selectedIds !== null;
@@ -62,42 +59,15 @@ export function CatalogScreen({ navigation }: TabProps<'Catalog'>) {
   );
 
   if (catalog.items.length === 0 && !isBatchMode) {
-    return (
-      <Screen hasTabBar header={<ScreenHeader title="Catalog" />}>
-        <CatalogSummary {...catalog.counts} />
-        <StateMessage
-          illustration="empty"
-          title="No entries yet"
-          message="A dish, a film, a tiny moment. Add the first thing you like or can't stand."
-        >
-          <PillButton icon="add" label="Add" onPress={() => navigation.navigate('EntryForm')} />
-        </StateMessage>
-      </Screen>
-    );
+    return <EmptyCatalog onAdd={() => navigation.navigate('EntryForm')} />;
   }
 
-  const header = selectedIds ? (
-    <ScreenHeader
-      title={`${formatNumber(selectedIds.size)} selected`}
-      onClose={batch.exitBatchMode}
-    >
-      {selectedIds.size > 0 && selectedIds.size === visibleEntries.length ? (
-        <TextButton label="Select none" onPress={batch.selectNone} />
-      ) : (
-        <TextButton label="Select all" onPress={batch.selectAll} />
-      )}
-    </ScreenHeader>
-  ) : (
-    <ScreenHeader title="Catalog">
-      <RoundButton
-        label="Select entries"
-        icon="checkmark-done"
-        onPress={() => {
-          haptics.playImpact();
-          batch.selectNone();
-        }}
-      />
-    </ScreenHeader>
+  const header = (
+    <CatalogHeader
+      selectedCount={selectedIds?.size}
+      visibleCount={visibleEntries.length}
+      batch={batch}
+    />
   );
 
   return (
@@ -126,9 +96,16 @@ export function CatalogScreen({ navigation }: TabProps<'Catalog'>) {
           </>
         }
         ListEmptyComponent={
-          <NoMatches
-            onReset={() => updateQuery({ ...DEFAULT_QUERY, sortOrder: query.sortOrder })}
-          />
+          <NoMatches onReset={clearFilters}>
+            {query.searchText.trim() !== '' && !isBatchMode && (
+              <PillButton
+                isSmall
+                icon="add"
+                label="Add it"
+                onPress={() => navigation.navigate('EntryForm', { name: query.searchText })}
+              />
+            )}
+          </NoMatches>
         }
       />
     </Screen>

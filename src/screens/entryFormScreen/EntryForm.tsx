@@ -18,22 +18,22 @@ import type { StackProps } from '../../navigation/routes';
 import { notifySuccess } from '../../utils/notifications';
 import { NameFields } from './NameFields';
 import { PhotoField } from './PhotoField';
-import { useEntryForm } from './useEntryForm';
+import { useEntryForm, type EntryDefaults } from './useEntryForm';
 import { useFormPhoto } from './useFormPhoto';
 
 type FormAction = 'save' | 'saveAndAddAnother' | 'delete';
 
 interface EntryFormProps extends Pick<StackProps<'EntryForm'>, 'navigation'> {
   entryId: string;
-  defaultCategory: Category;
+  defaults: EntryDefaults;
   onAddAnother: (category: Category) => void;
 }
 
-export function EntryForm({ navigation, entryId, defaultCategory, onAddAnother }: EntryFormProps) {
+export function EntryForm({ navigation, entryId, defaults, onAddAnother }: EntryFormProps) {
   const { haptics } = useServices();
   const { requestConfirmation } = useDialogs();
   const confirmAndDelete = useDeleteEntries();
-  const { values, updateValues, ...form } = useEntryForm(entryId, defaultCategory);
+  const { values, updateValues, ...form } = useEntryForm(entryId, defaults);
   const photo = useFormPhoto({
     entryId,
     values,

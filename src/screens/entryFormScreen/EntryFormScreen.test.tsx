@@ -116,6 +116,27 @@ it("defaults to the Catalog's active category", async () => {
   expect(getControl('Music', 'radio')).toBeChecked();
 });
 
+it.each([
+  ['Durian', 'nameEn'],
+  ['榴莲', 'nameZh'],
+])('prefills the unmatched search %j as %s', async (searchText, fieldName) => {
+  await typeText('Search', searchText);
+
+  await pressButtons('Add it', 'Save');
+
+  expect(readStoredEntries(device).at(-1)[fieldName]).toBe(searchText);
+});
+
+it('clears a filter that would hide the new entry', async () => {
+  await pressControl('Like', 'radio');
+  await pressButtons('Add entry');
+  await typeText('English name', 'Durian');
+
+  await pressButtons('Save');
+
+  expect(getControl(/^Durian/)).toBeOnTheScreen();
+});
+
 describe('an existing entry', () => {
   beforeEach(() => pressButtons(/^Sushi/, 'Edit'));
 

@@ -11,28 +11,40 @@ import {
 } from '../../domain/entry';
 import { createMatchKey } from '../../domain/matchKey';
 import { findItemsByMatchKey } from '../../domain/nameIndex';
+import { containsChinese } from '../../domain/text';
 
-function createFormValues(entry: Entry | undefined, defaultCategory: Category): EntryFormValues {
+export interface EntryDefaults {
+  category: Category;
+  name?: string;
+}
+
+function createNewValues({ category, name = '' }: EntryDefaults): EntryFormValues {
+  const isChinese = containsChinese(name);
   return {
-    nameZh: entry?.nameZh ?? '',
-    nameEn: entry?.nameEn ?? '',
-    category: entry?.category ?? defaultCategory,
-    verdict: entry?.verdict ?? 'unrated',
-    isPrivate: entry?.isPrivate ?? false,
-    photoPath: entry?.photoPath,
+    nameZh: isChinese ? name : '',
+    nameEn: isChinese ? '' : name,
+    category,
+    verdict: 'unrated',
+    isPrivate: false,
+    photoPath: undefined,
   };
 }
 
+function createEditValues(entry: Entry): EntryFormValues {
+  const { nameZh = '', nameEn = '', category, verdict, isPrivate, photoPath } = entry;
+  return { nameZh, nameEn, category, verdict, isPrivate, photoPath };
+}
+
 /** The values and the validation of the form for `entryId`, which need not exist yet. */
-export function useEntryForm(entryId: string, defaultCategory: Category) {
-  const { entryDraftStore } = useAppContext();
+export function useEntryForm(entryId: string, defaults: EntryDefaults) {
+  const { catalogStore, catalogQueryStore, entryDraftStore } = useAppContext();
   const { catalog, saveEntry } = useCatalogSelector((state) => state);
   const [initial] = useState(() => {
     const entry = findEntry(catalog, entryId);
     const { draft } = entryDraftStore.getState();
     return {
       isEditing: entry !== undefined,
-      values: createFormValues(entry, defaultCategory),
+      values: entry ? createEditValues(entry) : createNewValues(defaults),
       draftValues: draft?.entryId === entryId ? draft.values : undefined,
     };
   });
@@ -47,7 +59,10 @@ export function useEntryForm(entryId: string, defaultCategory: Category) {
   async function submitForm(): Promise<boolean> {
     setSubmitCount((count) => count + 1);
     if (nameErrors) return false;
-    return (await saveEntry(entryId, { ...values, ...names })) !== null;
+    if (!(await saveEntry(entryId, { ...values, ...names }))) return false;
+    const savedEntry = findEntry(catalogStore.getState().catalog, entryId);
+    if (savedEntry && !initial.isEditing) catalogQueryStore.getState().revealEntry(savedEntry);
+    return true;
   }
 
   return {
