@@ -4,7 +4,7 @@ import { assertProperty, entriesArbitrary } from '../../tests/helpers/arbitrarie
 import { createEntry } from '../../tests/helpers/factories';
 import { createCatalog, findEntry, removeEntries, upsertEntries } from './catalog';
 import { DEFAULT_QUERY, queryCatalog } from './catalogQuery';
-import { findItemsByMatchKey } from './nameIndex';
+import { findItemsByMatchKeys } from './nameIndex';
 
 const IDS = Array.from({ length: 40 }, (_, index) => `id-${index}`);
 
@@ -13,7 +13,7 @@ const readCatalog = (catalog) => ({
   counts: catalog.counts,
   newest: queryCatalog(catalog, { ...DEFAULT_QUERY, searchText: 'a' }),
   byName: queryCatalog(catalog, { ...DEFAULT_QUERY, sortOrder: 'name' }),
-  byMatchKey: findItemsByMatchKey(catalog, 'tea'),
+  byMatchKey: findItemsByMatchKeys(catalog, ['tea', 'jazz']),
   byId: IDS.map((id) => findEntry(catalog, id)),
 });
 

@@ -2,7 +2,7 @@ import type { Catalog } from './catalog';
 import type { CatalogChange, EntryPatch } from './catalogChange';
 import { getBatchTimestamp, type Entry, type Rating, type Subject } from './entry';
 import { createMatchKey, findBestMatch, getMatchRank } from './matchKey';
-import { findItemsByMatchKey } from './nameIndex';
+import { findItemsByMatchKeys } from './nameIndex';
 
 const RANKS_BEST_FIRST = [3, 2, 1, 0];
 
@@ -14,9 +14,7 @@ export function assignExistingEntries(
   catalog: Catalog,
   subjects: readonly Subject[],
 ): (Entry | undefined)[] {
-  const candidateLists = subjects.map((subject) =>
-    findItemsByMatchKey(catalog, createMatchKey(subject)),
-  );
+  const candidateLists = findItemsByMatchKeys(catalog, subjects.map(createMatchKey));
   const assignments: (Entry | undefined)[] = subjects.map(() => undefined);
   const assignedEntries = new Set<Entry>();
   for (const rank of RANKS_BEST_FIRST) {

@@ -2,7 +2,7 @@ import type { Catalog } from './catalog';
 import { isOpinion, type Opinion, type Subject, type Verdict } from './entry';
 import type { Friend } from './friend';
 import { findBestMatch } from './matchKey';
-import { findItemsByMatchKey, listMatchKeys } from './nameIndex';
+import { findItemsByMatchKeys, listMatchKeys } from './nameIndex';
 
 /** A friend's item as the owner may see it. */
 export interface ResolvedItem extends Subject {
@@ -18,11 +18,9 @@ export interface ResolvedItem extends Subject {
 /** Resolves every item, in file order. A rated catalog entry takes precedence over `myVerdicts`. */
 export function resolveFriendItems(friend: Friend, catalog: Catalog): ResolvedItem[] {
   const matchKeys = listMatchKeys(friend);
+  const entryLists = findItemsByMatchKeys(catalog, matchKeys);
   return friend.items.map((item, index) => {
-    const matchKey = matchKeys[index]!;
-    const ratedEntries = findItemsByMatchKey(catalog, matchKey).filter(
-      (entry) => entry.verdict !== 'unrated',
-    );
+    const ratedEntries = entryLists[index]!.filter((entry) => entry.verdict !== 'unrated');
     const decidingEntry = findBestMatch(item, ratedEntries);
     const effectiveVerdict =
       decidingEntry?.verdict ?? friend.record.myVerdicts[item.id] ?? 'unrated';
@@ -32,7 +30,7 @@ export function resolveFriendItems(friend: Friend, catalog: Catalog): ResolvedIt
       nameEn: item.nameEn,
       category: item.category,
       photoPath: item.photoPath,
-      matchKey,
+      matchKey: matchKeys[index]!,
       effectiveVerdict,
       decidingEntryId: decidingEntry?.id,
       revealedVerdict: isOpinion(effectiveVerdict) ? item.friendVerdict : undefined,

@@ -2,7 +2,7 @@ import type { Opinion, Rating, Subject } from './entry';
 import { findBestMatch } from './matchKey';
 import {
   createIndexedList,
-  findItemsByMatchKey,
+  findItemsByMatchKeys,
   listMatchKeys,
   type IndexedList,
 } from './nameIndex';
@@ -49,10 +49,10 @@ export function createFriend(record: FriendRecord, items: readonly ImportedItem[
 
 /** Returns `incoming` with the id, label, ratings and compared state of the copy it replaces. */
 export function carryOverRatings(previous: Friend, incoming: Friend): Friend {
-  const matchKeys = listMatchKeys(incoming);
+  const candidateLists = findItemsByMatchKeys(previous, listMatchKeys(incoming));
   const myVerdicts: Record<string, Rating> = {};
   incoming.items.forEach((item, index) => {
-    const previousItem = findBestMatch(item, findItemsByMatchKey(previous, matchKeys[index]!));
+    const previousItem = findBestMatch(item, candidateLists[index]!);
     const rating = previousItem && previous.record.myVerdicts[previousItem.id];
     if (rating) myVerdicts[item.id] = rating;
   });

@@ -12,7 +12,6 @@ type NamedItem = Names & { id: string };
  */
 export interface NameIndex {
   matchKeys?: readonly string[];
-  indexesByMatchKey?: ReadonlyMap<string, readonly number[]>;
   searchKeys?: readonly SearchKeys[];
   nameOrder?: readonly number[];
 }
@@ -49,22 +48,17 @@ export function getNameOrder({ items, nameIndex }: IndexedList): readonly number
     .map(({ index }) => index));
 }
 
-function groupIndexes(keys: readonly string[]): Map<string, number[]> {
-  const indexesByKey = new Map<string, number[]>();
-  keys.forEach((key, index) => {
-    const indexes = indexesByKey.get(key);
-    if (indexes) indexes.push(index);
-    else indexesByKey.set(key, [index]);
-  });
-  return indexesByKey;
-}
-
-export function findItemsByMatchKey<Item extends NamedItem>(
+/** For each of `matchKeys`, the items that have it, in list order. One pass over the list. */
+export function findItemsByMatchKeys<Item extends NamedItem>(
   list: IndexedList<Item>,
-  matchKey: string,
-): Item[] {
-  list.nameIndex.indexesByMatchKey ??= groupIndexes(listMatchKeys(list));
-  return (list.nameIndex.indexesByMatchKey.get(matchKey) ?? []).map((index) => list.items[index]!);
+  matchKeys: readonly string[],
+): (readonly Item[])[] {
+  const itemsByMatchKey = new Map<string, Item[]>();
+  matchKeys.forEach((matchKey) => itemsByMatchKey.set(matchKey, []));
+  listMatchKeys(list).forEach((matchKey, index) =>
+    itemsByMatchKey.get(matchKey)?.push(list.items[index]!),
+  );
+  return matchKeys.map((matchKey) => itemsByMatchKey.get(matchKey)!);
 }
 
 /** Inserts `item` at `index` and carries the tables over, which is far cheaper than a rebuild. */

@@ -2,7 +2,7 @@ import type { Catalog } from './catalog';
 import { computeCompatibility, type Compatibility } from './compatibility';
 import type { ResolvedItem } from './effectiveVerdict';
 import { isOpinion, type Entry, type Opinion } from './entry';
-import { findItemsByMatchKey } from './nameIndex';
+import { findItemsByMatchKeys } from './nameIndex';
 
 export type ShareableEntry = Entry & { isPrivate: false; verdict: Opinion };
 
@@ -28,9 +28,11 @@ export function computeShareableCompatibility(
   items: readonly ResolvedItem[],
   catalog: Catalog,
 ): Compatibility {
+  const entryLists = findItemsByMatchKeys(
+    catalog,
+    items.map((item) => item.matchKey),
+  );
   return computeCompatibility(
-    items.filter(
-      (item) => !findItemsByMatchKey(catalog, item.matchKey).some((entry) => entry.isPrivate),
-    ),
+    items.filter((_, index) => !entryLists[index]!.some((entry) => entry.isPrivate)),
   );
 }

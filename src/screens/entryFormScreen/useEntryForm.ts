@@ -10,7 +10,7 @@ import {
   type EntryFormValues,
 } from '../../domain/entry';
 import { createMatchKey } from '../../domain/matchKey';
-import { findItemsByMatchKey } from '../../domain/nameIndex';
+import { findItemsByMatchKeys } from '../../domain/nameIndex';
 import { containsChinese } from '../../domain/text';
 
 export interface EntryDefaults {
@@ -73,7 +73,7 @@ export function useEntryForm(entryId: string, defaults: EntryDefaults) {
     hasChanges: fieldNames.some((name) => values[name] !== initial.values[name]),
     submitCount,
     nameErrors: submitCount > 0 ? nameErrors : null,
-    duplicateEntry: findItemsByMatchKey(catalog, createMatchKey(names)).find(
+    duplicateEntry: findItemsByMatchKeys(catalog, [createMatchKey(names)])[0]?.find(
       (entry) => entry.id !== entryId,
     ),
     updateValues: (fields: Partial<EntryFormValues>) =>
