@@ -1,8 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { test } from './appActions';
-import { openScene, SCENES, waitUntilStable } from './scenes';
+import { test, waitUntilStable } from './appActions';
+import { openScene, SCENES } from './scenes';
 
 for (const sceneName of Object.keys(SCENES)) {
   test(`${sceneName} has no serious or critical axe violation`, async ({ page }) => {

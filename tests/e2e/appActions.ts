@@ -120,3 +120,14 @@ export function measureImage(page, buffer) {
     return { width: image.naturalWidth, height: image.naturalHeight };
   }, buffer.toString('base64'));
 }
+
+/** Resolves once the markup has not changed for 20 frames, so every transition has ended. */
+export function waitUntilStable(page) {
+  return page.evaluate(async () => {
+    let unchangedFrameCount = 0;
+    const observer = new MutationObserver(() => (unchangedFrameCount = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    while (unchangedFrameCount++ < 20) await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  });
+}

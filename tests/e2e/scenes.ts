@@ -1,61 +1,26 @@
 import { expect } from '@playwright/test';
 
 import { createFileItem, createFileText, createTwentyItems } from '../helpers/catalogFiles';
+import { dragHorizontally, dropFile, getControl, pressButtons, unlockExport } from './appActions';
 import {
-  chooseFile,
-  createPhoto,
-  dragHorizontally,
-  dropFile,
-  getControl,
-  getField,
-  importFile,
-  pressButtons,
-  unlockExport,
-} from './appActions';
+  addPhoto,
+  changeRecords,
+  fillField,
+  importText,
+  makeWritesThrow,
+  relaunchWithScript,
+  reloadPage,
+  runInPage,
+  selectOption,
+  stallImageEncoding,
+  stallSlowPurchase,
+  waitForText,
+} from './sceneSteps';
 
 const LONG_ENGLISH_NAME =
   'The smell of rain on warm pavement at the very end of a long summer day in town';
 const LONG_CHINESE_NAME = '夏天傍晚雨后柏油路的味道'.repeat(7).slice(0, 80);
 const LONG_LABEL = 'A friend whose name has forty characters';
-
-// A step receives the page. A string or a pattern presses the button with that name.
-const waitForText = (text) => (page) => page.getByText(text).last().waitFor();
-const selectOption = (role, name) => (page) => getControl(page, name, role).click();
-const fillField = (name, text) => (page) => getField(page, name).fill(text);
-const importText = (fields) => (page) => importFile(page, createFileText(fields));
-const addPhoto = (name, role) => async (page) =>
-  chooseFile(page, name, await createPhoto(page), role);
-const reloadPage = (page) => page.reload();
-
-const changeRecords =
-  (methodName, ...values) =>
-  (page) =>
-    page.evaluate(
-      ([name, parameters]) =>
-        new Promise((resolve) => {
-          indexedDB.open('tastecat-records').onsuccess = ({ target }) => {
-            const transaction = target.result.transaction('records', 'readwrite');
-            transaction.objectStore('records')[name](...parameters);
-            transaction.oncomplete = () => resolve(undefined);
-          };
-        }),
-      [methodName, values],
-    );
-
-/** Runs in the page. */
-function makeWritesThrow() {
-  IDBObjectStore.prototype.put = () => {
-    throw new DOMException('The disk is full', 'QuotaExceededError');
-  };
-}
-
-/** Steps that launch a fresh install with `script` running before the app. */
-const relaunchWithScript = (script) => [
-  waitForText('Sushi'),
-  changeRecords('clear'),
-  (page) => page.addInitScript(script),
-  reloadPage,
-];
 
 async function likeAllStarters(page) {
   for (let index = 0; index < 50; index++) await pressButtons(page, 'Like');
@@ -167,24 +132,30 @@ export const SCENES = {
   'share-image': [DEMO, ...openImageStep, fillField('Title (optional)', 'My taste, 2027')],
   'share-image-photo': [DEMO, ...openImageStep, addPhoto('Photo background', 'radio')],
   'share-limit': ['seed=600', ...openImageStep],
-  'share-progress': ['seed=400', ...openImageStep, 'Save to Photos', waitForText(/^1 of \d$/)],
+  'share-progress': [
+    'seed=150',
+    ...openImageStep,
+    runInPage(stallImageEncoding),
+    'Save to Photos',
+    waitForText('0 of 2'),
+  ],
   'share-parts': ['seed=150', ...openImageStep, 'Share', waitForText('Part 1')],
   'share-photos-denied': [`${DEMO}&permissions=denied`, ...openImageStep, 'Save to Photos'],
   'share-file': [DEMO, ...openImageStep, unlockExport, fillField(/^Your name/, 'Lin')],
   purchase: [DEMO, ...openPurchase],
   'purchase-offline': [`${DEMO}&purchase=offline`, ...openPurchase, 'Buy'],
-  'purchase-waiting': [`${DEMO}&purchase=slow`, ...openPurchase, /^Buy/],
+  'purchase-waiting': [
+    `${DEMO}&purchase=slow`,
+    ...openPurchase,
+    runInPage(stallSlowPurchase),
+    /^Buy/,
+  ],
   settings: [DEMO, 'Settings'],
   'settings-unlocked': [DEMO, 'Settings', 'Unlock', /^Buy for/, waitForText('For life')],
   'settings-clear': [DEMO, 'Settings', 'Clear all data'],
   privacy: [DEMO, 'Settings', 'Privacy'],
   licenses: [DEMO, 'Settings', 'Licenses'],
-  'write-failed': [
-    DEMO,
-    /^Sushi/,
-    (page) => page.evaluate(makeWritesThrow),
-    selectOption('radio', 'Skip'),
-  ],
+  'write-failed': [DEMO, /^Sushi/, runInPage(makeWritesThrow), selectOption('radio', 'Skip')],
   launch: [
     '',
     ...relaunchWithScript(() =>
@@ -218,15 +189,4 @@ export async function openScene(page, name) {
   for (const step of steps) {
     await (typeof step === 'function' ? step(page) : pressButtons(page, step));
   }
-}
-
-/** Resolves once the markup has not changed for 20 frames, so every transition has ended. */
-export function waitUntilStable(page) {
-  return page.evaluate(async () => {
-    let unchangedFrameCount = 0;
-    const observer = new MutationObserver(() => (unchangedFrameCount = 0));
-    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    while (unchangedFrameCount++ < 20) await new Promise(requestAnimationFrame);
-    observer.disconnect();
-  });
 }

@@ -1,5 +1,5 @@
-import { test } from './appActions';
-import { openScene, SCENES, waitUntilStable } from './scenes';
+import { test, waitUntilStable } from './appActions';
+import { openScene, SCENES } from './scenes';
 
 const DEVICES = [
   { name: '390x844', width: 390, height: 844, insets: { top: 47, bottom: 34 } },

@@ -6,6 +6,9 @@ import { AppText } from '../theme/AppText';
 import { Illustration } from '../theme/Illustration';
 import { useIsSmallScreen } from '../theme/useIsSmallScreen';
 
+/** From the largest. A small screen and `isSmall` each go one step down. */
+const EMBLEM_SIZE_CLASSES = ['h-36 w-36', 'h-24 w-24', 'h-16 w-16'];
+
 interface StateMessageProps {
   illustration: StateIllustration;
   title: string;
@@ -16,10 +19,10 @@ interface StateMessageProps {
 
 export function StateEmblem({
   illustration,
-  isSmall,
+  isSmall = false,
 }: Pick<StateMessageProps, 'illustration' | 'isSmall'>) {
   const isSmallScreen = useIsSmallScreen();
-  const sizeClass = isSmallScreen ? 'h-16 w-16' : isSmall ? 'h-24 w-24' : 'h-36 w-36';
+  const sizeClass = EMBLEM_SIZE_CLASSES[Number(isSmall) + Number(isSmallScreen)];
   return (
     <View
       className={`mb-2 items-center justify-center rounded-full bg-surface-raised ${sizeClass}`}
