@@ -34,8 +34,9 @@ export function FriendRow({ friend, catalog, onPress, onDelete }: FriendRowProps
   );
   const score = compatibility?.score ?? null;
   const comparableText =
-    compatibility && `${formatNumber(compatibility.comparableCount)}\u00a0comparable`;
-  const summary = joinParts([formatCount(itemCount, 'item'), comparableText], ' · ');
+    compatibility && `${formatNumber(compatibility.comparableCount)} comparable`;
+  const itemCountText = formatCount(itemCount, 'item');
+  const summary = joinParts([itemCountText, comparableText], ' · ');
 
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipedRef = useRef(false);
@@ -79,9 +80,17 @@ export function FriendRow({ friend, catalog, onPress, onDelete }: FriendRowProps
               <AppText isBold size="subheading" numberOfLines={1}>
                 {label}
               </AppText>
-              <AppText size="caption" color="textMuted">
-                {summary}
-              </AppText>
+              {/* Two texts, so that a narrow row wraps between the counts. */}
+              <View className="flex-row flex-wrap gap-x-1">
+                <AppText size="caption" color="textMuted">
+                  {comparableText ? `${itemCountText} ·` : itemCountText}
+                </AppText>
+                {comparableText && (
+                  <AppText size="caption" color="textMuted" className="shrink">
+                    {comparableText}
+                  </AppText>
+                )}
+              </View>
             </View>
             {score === null ? (
               <Icon name="chevron-forward" size={18} color="textMuted" />
