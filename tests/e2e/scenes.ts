@@ -121,7 +121,8 @@ export const SCENES = {
   'friend-menu': [DEMO, ...openMika, 'More'],
   'friend-rename': [DEMO, ...openMika, 'More', 'Rename'],
   rate: [DEMO, ...openMika, 'Rate', 'Like'],
-  'rate-long-names': [DEMO, importLongNames, /^A friend/, 'Rate', 'Like', 'Like', 'Undo'],
+  'rate-long-names': [DEMO, importLongNames, /^A friend/, 'Rate'],
+  'rate-long-reveal': [DEMO, importLongNames, /^A friend/, 'Rate', 'Like'],
   'rate-finished': [DEMO, 'Friends', /^Sam/, 'Rate', 'Like', 'Like', 'Skip', 'Dislike'],
   compare: [DEMO, ...openMika, 'Compare', selectOption('tab', /^Disagree/)],
   'compare-full-score': [
